@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+export const billingPeriodSchema = z.enum(['monthly', 'yearly']);
+export type BillingPeriod = z.infer<typeof billingPeriodSchema>;
+
+export const entitlementSchema = z.object({
+  status: z.enum(['none', 'trialing', 'active', 'expired', 'canceled']),
+  plan: billingPeriodSchema.nullable(),
+  trialEndsAt: z.iso.datetime().nullable(),
+  currentPeriodEnd: z.iso.datetime().nullable(),
+  checkedAt: z.iso.datetime(),
+});
+export type Entitlement = z.infer<typeof entitlementSchema>;

@@ -1,0 +1,3 @@
+export type ApiClient = object;
+
+export type TokenStorage = object;

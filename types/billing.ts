@@ -1,0 +1,7 @@
+import type { Entitlement } from '@/contract/entitlement';
+
+export type CachedEntitlement = Entitlement;
+
+export interface BillingService {
+  getEntitlement(): Promise<Entitlement>;
+}

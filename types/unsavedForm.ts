@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+/** Describes a form whose input survives a killed process. */
+export interface UnsavedForm<Values> {
+  id: string;
+  /** Checks the shape only: text over its limit is restored too. */
+  schema: z.ZodType<Values>;
+  initialValues: Values;
+}
+
+export const FEAR_FORM: UnsavedForm<{ episodeId: string | null; text: string }> = {
+  id: 'fear',
+  schema: z.object({ episodeId: z.string().nullable(), text: z.string() }),
+  initialValues: { episodeId: null, text: '' },
+};

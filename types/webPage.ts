@@ -1,0 +1,3 @@
+export interface WebPageViewProps {
+  url: string;
+}
