@@ -1,0 +1,5 @@
+import type { ApiClient } from '@/types/account';
+
+export function createApiClient(_baseUrl: string | undefined): ApiClient {
+  return {};
+}

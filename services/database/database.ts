@@ -1,0 +1,82 @@
+import type { Database, SqlConnection, SqlOperation } from '@/types/database';
+
+import { migrateDatabase } from './migrations';
+import { runTransaction } from './transaction';
+
+const CONNECTION_PRAGMAS = `
+  PRAGMA busy_timeout = 2000;
+  PRAGMA journal_mode = WAL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+`;
+
+interface OperationQueue {
+  enqueue<Result>(operation: SqlOperation<Result>): Promise<Result>;
+  closeWhenIdle(): void;
+}
+
+function createOperationQueue(openDatabase: () => Promise<SqlConnection>): OperationQueue {
+  let connection: SqlConnection | null = null;
+  let queueTail: Promise<unknown> = Promise.resolve();
+
+  async function getConnection(): Promise<SqlConnection> {
+    if (connection === null) {
+      connection = await openDatabase();
+      await connection.execAsync(CONNECTION_PRAGMAS);
+      await migrateDatabase(connection);
+    }
+    return connection;
+  }
+
+  async function closeConnection(): Promise<void> {
+    // An invalid native handle also rejects closeAsync.
+    await Promise.allSettled([connection?.closeAsync()]);
+    connection = null;
+  }
+
+  return {
+    enqueue(operation) {
+      const result = queueTail.then(getConnection).then(operation);
+      // Android can invalidate the native handle, so the operation after a failure reconnects.
+      queueTail = result.catch(closeConnection);
+      return result;
+    },
+    closeWhenIdle() {
+      queueTail = queueTail.then(closeConnection);
+    },
+  };
+}
+
+export function createDatabase(openDatabase: () => Promise<SqlConnection>): Database {
+  const listeners = new Set<() => void>();
+  let queue = createOperationQueue(openDatabase);
+
+  function writeSilently<Result>(operation: SqlOperation<Result>): Promise<Result> {
+    return queue.enqueue((connection) => runTransaction(connection, operation));
+  }
+
+  async function write<Result>(operation: SqlOperation<Result>): Promise<Result> {
+    const result = await writeSilently(operation);
+    listeners.forEach((listener) => listener());
+    return result;
+  }
+
+  return {
+    read: (operation) => queue.enqueue(operation),
+    write,
+    writeSilently,
+    async erase(operation) {
+      const result = await write(operation);
+      await queue.enqueue((connection) => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)'));
+      return result;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    disconnect() {
+      queue.closeWhenIdle();
+      queue = createOperationQueue(openDatabase);
+    },
+  };
+}

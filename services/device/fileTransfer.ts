@@ -1,0 +1,3 @@
+import type { FileTransfer } from '@/types/fileTransfer';
+
+export const fileTransfer: FileTransfer = {};

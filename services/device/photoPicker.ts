@@ -1,0 +1,3 @@
+import type { PhotoPicker } from '@/types/photoPicker';
+
+export const photoPicker: PhotoPicker = {};

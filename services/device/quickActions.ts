@@ -1,0 +1,3 @@
+import type { QuickActions } from '@/types/quickActions';
+
+export const quickActions: QuickActions = {};

@@ -1,0 +1,13 @@
+import { AccessibilityInfo } from 'react-native';
+
+import type { ScreenReader } from '@/types/device';
+
+export const screenReader: ScreenReader = {
+  subscribe(listener) {
+    void AccessibilityInfo.isScreenReaderEnabled().then(listener);
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', listener);
+    return () => subscription.remove();
+  },
+  announce: (message) => AccessibilityInfo.announceForAccessibility(message),
+  moveFocus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
+};

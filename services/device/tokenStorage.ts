@@ -1,0 +1,3 @@
+import type { TokenStorage } from '@/types/account';
+
+export const tokenStorage: TokenStorage = {};
