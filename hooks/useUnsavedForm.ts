@@ -1,0 +1,51 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { UnsavedForm } from '@/types/unsavedForm';
+import { ignoreRejection } from '@/utils/promises';
+
+import { useAppStore } from './useAppStore';
+import { useIsUnlocked } from './useIsUnlocked';
+
+interface UnsavedFormResult<Values> {
+  values: Values;
+  updateValues: (changes: Partial<Values>) => void;
+  /** Erases the stored copy. Call it after the real save, or when the user discards the input. */
+  eraseStoredValues: () => void;
+}
+
+/**
+ * Holds a form's values and mirrors each change to the database. The mirror is best effort: the
+ * values stay on screen when it fails, and the real save reports its own error. form must keep
+ * its identity between renders.
+ */
+export function useUnsavedForm<Values extends object>(
+  form: UnsavedForm<Values>,
+): UnsavedFormResult<Values> {
+  const { readValues, writeValues, eraseValues } = useAppStore('unsavedForm', (state) => state);
+  const isUnlocked = useIsUnlocked();
+  const [values, setValues] = useState(form.initialValues);
+  const hasEditsRef = useRef(false);
+
+  useEffect(() => {
+    async function restoreValues(): Promise<void> {
+      const storedValues = await readValues(form);
+      if (storedValues !== null && !hasEditsRef.current) {
+        setValues(storedValues);
+      }
+    }
+    if (isUnlocked) {
+      ignoreRejection(restoreValues());
+    }
+  }, [form, isUnlocked, readValues]);
+
+  return {
+    values,
+    updateValues(changes) {
+      const nextValues = { ...values, ...changes };
+      hasEditsRef.current = true;
+      setValues(nextValues);
+      ignoreRejection(writeValues(form.id, nextValues));
+    },
+    eraseStoredValues: () => ignoreRejection(eraseValues(form.id)),
+  };
+}
