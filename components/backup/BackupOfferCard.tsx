@@ -1,0 +1,3 @@
+export function BackupOfferCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CheckInsSection(): null {
+  return null;
+}

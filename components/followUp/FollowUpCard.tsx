@@ -1,0 +1,3 @@
+export function FollowUpCard(): null {
+  return null;
+}

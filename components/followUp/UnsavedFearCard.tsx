@@ -1,0 +1,3 @@
+export function UnsavedFearCard(): null {
+  return null;
+}

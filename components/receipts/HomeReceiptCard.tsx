@@ -1,0 +1,3 @@
+export function HomeReceiptCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReceiptsSection(): null {
+  return null;
+}

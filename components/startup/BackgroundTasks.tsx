@@ -1,0 +1,17 @@
+import { useAccountSession } from '@/hooks/useAccountSession';
+import { useAppSwitcherCover } from '@/hooks/useAppSwitcherCover';
+import { useBillingUpdates } from '@/hooks/useBillingUpdates';
+import { useNotificationTaps } from '@/hooks/useNotificationTaps';
+import { useQuickActions } from '@/hooks/useQuickActions';
+import { useTemporaryFileCleanup } from '@/hooks/useTemporaryFileCleanup';
+
+/** Runs the app-wide subscriptions that belong to no screen. */
+export function BackgroundTasks(): null {
+  useNotificationTaps();
+  useAppSwitcherCover();
+  useQuickActions();
+  useBillingUpdates();
+  useAccountSession();
+  useTemporaryFileCleanup();
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrialReminderCard(): null {
+  return null;
+}
