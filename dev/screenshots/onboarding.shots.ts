@@ -1,0 +1,35 @@
+import { test } from './screenshotTest';
+
+test('onboarding', async ({ app, page, captureScreen }) => {
+  await app.open('/', 'fresh');
+  await app.getControl('Try one breath').waitFor();
+  await captureScreen('onboarding-0-welcome');
+  await app.press('Try one breath');
+  await page.getByText('That’s one breath').waitFor();
+  await captureScreen('onboarding-0-breath-done');
+  await app.press('Continue');
+  await app.press(/^No reply/, 'checkbox');
+  await captureScreen('onboarding-1-triggers');
+  await app.press('Continue');
+  await app.press(/^Evening/, 'radio');
+  await captureScreen('onboarding-2-usual-time');
+  await app.press('Continue');
+  await app.press(/^Fire back/, 'radio');
+  await captureScreen('onboarding-3-reaction-style');
+  await app.press('Continue');
+  await app.press('Another time', 'radio');
+  await captureScreen('onboarding-4-check-in-time');
+  await app.press('Continue');
+  await captureScreen('onboarding-5-region');
+  await app.press('Continue');
+  await captureScreen('onboarding-6-coping-statement');
+  await app.press('Eat something. Decide tomorrow.');
+  await app.press('Continue');
+  await captureScreen('onboarding-7-summary');
+  await app.press('Continue');
+  await captureScreen('onboarding-8-disclaimer');
+  await app.press('I understand');
+  await captureScreen('home-new-user');
+  await app.press('Crisis lines');
+  await captureScreen('crisis-lines');
+});
