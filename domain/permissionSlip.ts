@@ -1,0 +1,26 @@
+import { formatCount } from '@/utils/text';
+
+const SLIP_PREFIX_PATTERN = /^I give myself permission to(?:[\s.…:]+|$)/i;
+
+export interface SlipTotals {
+  slipCount: number;
+  usedCount: number;
+}
+
+/** Removes a typed "I give myself permission to", which every card already prints. */
+export function normalizeSlipText(text: string): string {
+  return text.trim().replace(SLIP_PREFIX_PATTERN, '');
+}
+
+export function formatUsedCount(usedCount: number): string {
+  if (usedCount === 0) {
+    return 'Ready when you are';
+  }
+  return usedCount === 1 ? 'Used once' : `Used ${formatCount(usedCount, 'time')}`;
+}
+
+/** Returns, for example, "3 slips, used 11 times". A usedCount of 0 is omitted. */
+export function formatSlipTotals({ slipCount, usedCount }: SlipTotals): string {
+  const slipText = formatCount(slipCount, 'slip');
+  return usedCount === 0 ? slipText : `${slipText}, ${formatUsedCount(usedCount).toLowerCase()}`;
+}
