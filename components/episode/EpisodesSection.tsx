@@ -1,0 +1,3 @@
+export function EpisodesSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EvidenceSection(): null {
+  return null;
+}
