@@ -43,7 +43,10 @@ export function createRuntimeStore({
         database.subscribe(() => set({ dataVersion: get().dataVersion + 1, now: clock.getNow() })),
         screenReader.subscribe((isScreenReaderEnabled) => set({ isScreenReaderEnabled })),
       ];
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+      return () => {
+        subscriptions.forEach((unsubscribe) => unsubscribe());
+        database.disconnect();
+      };
     },
   }));
 }
