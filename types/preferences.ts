@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
+export const TEXT_SIZES = ['small', 'medium', 'large'] as const;
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
 export const preferencesSchema = z.object({
-  textSize: z.enum(['small', 'medium', 'large']).default('medium'),
-  appearance: z.enum(['system', 'light', 'dark']).default('system'),
+  textSize: z.enum(TEXT_SIZES).default('medium'),
+  appearance: z.enum(APPEARANCES).default('system'),
   /** Null until the user chooses; the default then depends on the accessibility settings. */
   isAutoAdvanceEnabled: z.boolean().nullable().default(null),
   areHapticsEnabled: z.boolean().default(true),

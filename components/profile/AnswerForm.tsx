@@ -2,12 +2,14 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TEXT_LIMITS } from '@/constants/limits';
 import type { ProfileQuestion } from '@/content/profileQuestions';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { EMPTY_ANSWERS, selectAnswers } from '@/stores/profileStore';
 import type { ProfileAnswers } from '@/types/profile';
 import { isWithinLimit, trimToNull } from '@/utils/text';
@@ -21,7 +23,6 @@ interface AnswerFormProps {
   /** Labels the action that stores no answer. */
   clearLabel: string;
   onDone: () => void;
-  children?: ReactNode;
 }
 
 export function AnswerForm({
@@ -30,16 +31,19 @@ export function AnswerForm({
   submitLabel,
   clearLabel,
   onDone,
-  children,
 }: AnswerFormProps): ReactElement {
   const storedAnswers = useAppStore('profile', selectAnswers);
   const updateAnswers = useAppStore('profile', (state) => state.updateAnswers);
   const [answers, setAnswers] = useState(storedAnswers);
   const copingText = answers.copingStatement ?? '';
+  const leaveGuard = useLeaveGuard(
+    field === 'copingStatement' && trimToNull(copingText) !== storedAnswers.copingStatement,
+  );
 
   const save = useAsyncAction(async (source: ProfileAnswers) => {
     await updateAnswers({ [field]: source[field] });
     setAnswers(source);
+    leaveGuard.allowLeave();
     onDone();
   });
 
@@ -59,12 +63,12 @@ export function AnswerForm({
       }
     >
       <AppText isMuted>{hint}</AppText>
-      {children}
       <AnswerInput
         field={field}
         answers={answers}
         onChange={(changes) => setAnswers({ ...answers, ...changes })}
       />
+      <DiscardSheet guard={leaveGuard} />
     </Screen>
   );
 }

@@ -31,7 +31,7 @@ export function AnswerInput({ field, answers, onChange }: AnswerInputProps): Rea
 
   switch (field) {
     case 'triggers':
-      return CATEGORIES.map((category) => (
+      return CATEGORIES.filter((category) => category !== 'other').map((category) => (
         <OptionCard
           key={category}
           {...CATEGORY_CONTENT[category]}

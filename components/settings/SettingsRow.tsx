@@ -31,20 +31,30 @@ function RowLabel({ icon, label, description }: RowLabelProps): ReactElement {
   );
 }
 
-interface SettingsRowProps extends Omit<RowLabelProps, 'description'> {
+interface SettingsRowProps extends RowLabelProps {
   value?: string;
   onPress: () => void;
 }
 
-export function SettingsRow({ icon, label, value, onPress }: SettingsRowProps): ReactElement {
+export function SettingsRow({
+  icon,
+  label,
+  description,
+  value,
+  onPress,
+}: SettingsRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   return (
     <Touchable
-      aria-label={value ? `${label}, ${value}` : label}
+      aria-label={[label, description, value].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}
     >
-      <RowLabel icon={icon} label={label} description={isLargeText ? value : undefined} />
+      <RowLabel
+        icon={icon}
+        label={label}
+        description={isLargeText ? [description, value].filter(Boolean).join('\n') : description}
+      />
       {value && !isLargeText ? (
         <AppText variant="small" isMuted numberOfLines={1} style={styles.value}>
           {value}
