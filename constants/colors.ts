@@ -3,6 +3,8 @@ export type TintName = 'green' | 'blue' | 'purple' | 'amber' | 'pink';
 export interface Tint {
   background: string;
   text: string;
+  /** The color of a chart's bar or line. */
+  fill: string;
 }
 
 export interface Theme {
@@ -51,11 +53,11 @@ export const LIGHT_THEME: Theme = {
   sos: '#FFC48C',
   onSos: '#152434',
   tints: {
-    green: { background: '#E1F2EC', text: '#1A6A56' },
-    blue: { background: '#E3EEFA', text: '#2A62A3' },
-    purple: { background: '#EDE8F8', text: '#6349A8' },
-    amber: { background: '#FCEEDB', text: '#875010' },
-    pink: { background: '#FAE6E6', text: '#A3434F' },
+    green: { background: '#E1F2EC', text: '#1A6A56', fill: '#3E9C84' },
+    blue: { background: '#E3EEFA', text: '#2A62A3', fill: '#7FAEE0' },
+    purple: { background: '#EDE8F8', text: '#6349A8', fill: '#7B63BF' },
+    amber: { background: '#FCEEDB', text: '#875010', fill: '#F0A35E' },
+    pink: { background: '#FAE6E6', text: '#A3434F', fill: '#E58A93' },
   },
 };
 
@@ -76,11 +78,11 @@ export const DARK_THEME: Theme = {
   inverse: '#DCE6EE',
   onInverse: '#10202E',
   tints: {
-    green: { background: '#1B403C', text: '#8FDCC4' },
-    blue: { background: '#203A58', text: '#A4C8F2' },
-    purple: { background: '#332F58', text: '#C8BAF4' },
-    amber: { background: '#463726', text: '#FFCF9E' },
-    pink: { background: '#492E3A', text: '#F4B3BA' },
+    green: { background: '#1B403C', text: '#8FDCC4', fill: '#6CC5AA' },
+    blue: { background: '#203A58', text: '#A4C8F2', fill: '#5585BA' },
+    purple: { background: '#332F58', text: '#C8BAF4', fill: '#A492E0' },
+    amber: { background: '#463726', text: '#FFCF9E', fill: '#F0A35E' },
+    pink: { background: '#492E3A', text: '#F4B3BA', fill: '#E58A93' },
   },
 };
 
