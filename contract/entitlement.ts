@@ -11,3 +11,13 @@ export const entitlementSchema = z.object({
   checkedAt: z.iso.datetime(),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
+
+export function buildEmptyEntitlement(checkedAt: Date): Entitlement {
+  return {
+    status: 'none',
+    plan: null,
+    trialEndsAt: null,
+    currentPeriodEnd: null,
+    checkedAt: checkedAt.toISOString(),
+  };
+}

@@ -1,10 +1,104 @@
-import type { ApiClient } from '@/types/account';
+import { CODE_LENGTH } from '@/contract/api';
+import { buildEmptyEntitlement, type Entitlement } from '@/contract/entitlement';
+import { ApiError, type ApiClient } from '@/types/account';
 import type { Clock } from '@/types/device';
+import { createStore } from 'zustand';
 
+import type { Fake } from './fake';
 import type { FaultStore } from './faults';
+import { injectNetworkFaults } from './networkFaults';
+import { decodeFakeProof, recheckFakeEntitlement, type FakePurchase } from './purchaseProof';
 
-export type FakeApi = ApiClient;
+interface FakeApiState {
+  /** The code that the real server would have sent to each address. */
+  codesByEmail: Record<string, string | undefined>;
+  purchasesByEmail: Record<string, FakePurchase | undefined>;
+  sessions: { token: string; email: string }[];
+}
 
-export function createFakeApi(_clock: Clock, _faults: FaultStore): FakeApi {
-  return {};
+export interface FakeApi extends Fake<ApiClient, FakeApiState> {
+  /** Signs in without a code, and returns the token. */
+  createSession(email: string): string;
+}
+
+function generateCode(): string {
+  return String(Math.floor(Math.random() * 10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+}
+
+export function createFakeApi(clock: Clock, faults: FaultStore): FakeApi {
+  const state = createStore<FakeApiState>()(() => ({
+    codesByEmail: {},
+    purchasesByEmail: {},
+    sessions: [],
+  }));
+  const { getState, setState } = state;
+  let issuedTokenCount = 0;
+
+  function createSession(email: string): string {
+    issuedTokenCount += 1;
+    const token = `token-${issuedTokenCount}`;
+    setState({ sessions: [...getState().sessions, { token, email }] });
+    return token;
+  }
+
+  function getSessionEmail(token: string): string {
+    const session = getState().sessions.find((candidate) => candidate.token === token);
+    if (session === undefined) {
+      throw new ApiError('unauthorized');
+    }
+    return session.email;
+  }
+
+  function setCode(email: string, code: string | undefined): void {
+    setState({ codesByEmail: { ...getState().codesByEmail, [email]: code } });
+  }
+
+  function setPurchase(email: string, purchase: FakePurchase | undefined): void {
+    setState({ purchasesByEmail: { ...getState().purchasesByEmail, [email]: purchase } });
+  }
+
+  async function getEntitlement(token: string): Promise<Entitlement> {
+    const purchase = getState().purchasesByEmail[getSessionEmail(token)];
+    return purchase === undefined
+      ? buildEmptyEntitlement(clock.getNow())
+      : recheckFakeEntitlement(purchase.entitlement, clock.getNow());
+  }
+
+  const api: ApiClient = {
+    isConfigured: true,
+    getEntitlement,
+    requestCode: async (email) => setCode(email, generateCode()),
+    async verifyCode(email, code) {
+      if (getState().codesByEmail[email] !== code) {
+        throw new ApiError('invalidCode');
+      }
+      setCode(email, undefined);
+      return { token: createSession(email), email };
+    },
+    async signOut(token) {
+      setState({ sessions: getState().sessions.filter((session) => session.token !== token) });
+    },
+    async deleteAccount(token) {
+      const email = getSessionEmail(token);
+      setPurchase(email, undefined);
+      setState({ sessions: getState().sessions.filter((session) => session.email !== email) });
+    },
+    async uploadPurchase(token, proof) {
+      const email = getSessionEmail(token);
+      const purchase = decodeFakeProof(proof);
+      if (purchase === null) {
+        throw new ApiError('invalidProof');
+      }
+      const hasOtherOwner = Object.entries(getState().purchasesByEmail).some(
+        ([ownerEmail, owned]) => ownerEmail !== email && owned?.purchaseId === purchase.purchaseId,
+      );
+      if (hasOtherOwner) {
+        throw new ApiError('conflict');
+      }
+      setPurchase(email, purchase);
+      return getEntitlement(token);
+    },
+  };
+
+  return { ...injectNetworkFaults(api, faults), state, createSession };
 }

@@ -1,8 +1,16 @@
 import type { TokenStorage } from '@/types/account';
-import { createStore, type StoreApi } from 'zustand';
+import { createStore } from 'zustand';
 
-export type FakeTokenStorage = TokenStorage & { state: StoreApi<object> };
+import type { Fake } from './fake';
+
+export type FakeTokenStorage = Fake<TokenStorage, { token: string | null }>;
 
 export function createFakeTokenStorage(): FakeTokenStorage {
-  return { state: createStore(() => ({})) };
+  const state = createStore<{ token: string | null }>()(() => ({ token: null }));
+  return {
+    state,
+    readToken: async () => state.getState().token,
+    writeToken: async (token) => state.setState({ token }),
+    removeToken: async () => state.setState({ token: null }),
+  };
 }

@@ -1,3 +1,19 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as SecureStore from 'expo-secure-store';
+
 import type { TokenStorage } from '@/types/account';
 
-export const tokenStorage: TokenStorage = {};
+import { scopeTokenToInstallation } from '../installationToken';
+
+const TOKEN_KEY = 'sessionToken';
+
+const keychain: TokenStorage = {
+  readToken: () => SecureStore.getItemAsync(TOKEN_KEY),
+  writeToken: (token) =>
+    SecureStore.setItemAsync(TOKEN_KEY, token, {
+      keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    }),
+  removeToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
+};
+
+export const tokenStorage = scopeTokenToInstallation(keychain, AsyncStorage);
