@@ -1,9 +1,68 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { isBackupOfferDue } from '@/domain/backup/offer';
+import { appendPhotoCount, countEntries } from '@/domain/backup/recordCounts';
+import { countStoredRecords } from '@/services/database/backupRepository';
+import { eraseStoredData, type EraseDependencies } from '@/services/eraseStoredData';
+import { createStoredValue } from '@/services/storedValue';
+import type { BackupDependencies, RecordCount } from '@/types/backup';
+import { timestampSchema } from '@/types/fields';
+import type { Resource } from '@/types/resource';
+
 import type { FeatureDependencies } from './featureDependencies';
+import { createResourceLoader, LOADING } from './resource';
 
-export type BackupState = object;
+type Dependencies = EraseDependencies & Pick<FeatureDependencies, 'clock' | 'profileStore'>;
 
-export function createBackupStore(_dependencies: FeatureDependencies): StoreApi<BackupState> {
-  return createStore<BackupState>()(() => ({}));
+export interface BackupState {
+  counts: Resource<RecordCount[]>;
+  /** The data is null while no offer is due. */
+  offer: Resource<{ entryCount: number } | null>;
+  loadCounts: () => Promise<void>;
+  loadOffer: () => Promise<void>;
+  snoozeOffer: () => Promise<void>;
+  /** The caller passes the export or restore in, so that startup never evaluates fflate. */
+  runOperation: <Result>(
+    operation: (dependencies: BackupDependencies) => Promise<Result>,
+  ) => Promise<Result>;
+  /** Calls rebuildStores once everything is erased. After a failure the stores stay in use. */
+  deleteAllData: (rebuildStores: () => void) => Promise<void>;
+}
+
+export function createBackupStore(dependencies: Dependencies): StoreApi<BackupState> {
+  const { clock, database, keyValueStorage, photoStorage, profileStore } = dependencies;
+  const snoozedAt = createStoredValue(keyValueStorage, 'backupOfferSnoozedAt', timestampSchema);
+
+  async function fetchCounts(): Promise<RecordCount[]> {
+    const photoNames = await photoStorage.listFileNames();
+    return appendPhotoCount(await database.read(countStoredRecords), photoNames.length);
+  }
+
+  async function fetchOffer(): Promise<{ entryCount: number } | null> {
+    const entryCount = countEntries(await database.read(countStoredRecords));
+    const isDue = isBackupOfferDue(entryCount, await snoozedAt.read(), clock.getNow());
+    return isDue ? { entryCount } : null;
+  }
+
+  return createStore<BackupState>()((set, get) => ({
+    counts: LOADING,
+    offer: LOADING,
+    loadCounts: createResourceLoader(fetchCounts, (counts) => set({ counts })),
+    loadOffer: createResourceLoader(fetchOffer, (offer) => set({ offer })),
+
+    async snoozeOffer() {
+      await snoozedAt.write(clock.getNow().toISOString());
+      await get().loadOffer();
+    },
+
+    runOperation: (operation) => operation(dependencies),
+
+    async deleteAllData(rebuildStores) {
+      await eraseStoredData(dependencies);
+      // This queues a sync with an empty schedule, which undoes any sync that is still running.
+      profileStore.setState({ profile: null });
+      database.disconnect();
+      rebuildStores();
+    },
+  }));
 }

@@ -66,7 +66,11 @@ export const fileTransfer: FileTransfer = {
     await (isTemporaryCopy ? source.move(copy) : source.copy(copy));
     return {
       sizeBytes: copy.size,
-      readBytes: async (offset, length) => readRange(copy, offset, length),
+      async readBytes(offset, length) {
+        // File handles are synchronous. The timer lets progress render and SOS respond in between.
+        await new Promise((resolve) => setTimeout(resolve));
+        return readRange(copy, offset, length);
+      },
       deleteCopy: async () => deleteIfPresent(copy),
     };
   },

@@ -1,0 +1,36 @@
+import type { Database } from '@/types/database';
+import type { Services } from '@/types/services';
+
+import { resetTables } from './database/backupRepository';
+import { removeAllStoredValues } from './storedValue';
+
+export interface EraseDependencies extends Pick<
+  Services,
+  'fileTransfer' | 'keyValueStorage' | 'notifier' | 'photoStorage' | 'tokenStorage'
+> {
+  database: Database;
+}
+
+/** Removes everything that the app has stored. Safe to repeat after a failure. */
+export async function eraseStoredData({
+  database,
+  fileTransfer,
+  keyValueStorage,
+  notifier,
+  photoStorage,
+  tokenStorage,
+}: EraseDependencies): Promise<void> {
+  await database.write(resetTables);
+  // VACUUM cannot run in a transaction, and deleted text stays in the log until the checkpoint.
+  await database.read((connection) =>
+    connection.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);'),
+  );
+  for (const fileName of await photoStorage.listFileNames()) {
+    await photoStorage.deletePhoto(fileName);
+  }
+  await fileTransfer.deleteTemporaryFiles();
+  await tokenStorage.removeToken();
+  await notifier.cancelAll();
+  // Last, so that an interrupted run keeps the app lock, and the profile that leads to a retry.
+  await removeAllStoredValues(keyValueStorage);
+}
