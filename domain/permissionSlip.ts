@@ -1,4 +1,7 @@
+import { TEXT_LIMITS } from '@/constants/limits';
 import { formatCount } from '@/utils/text';
+
+import { getLengthError } from './textValidation';
 
 const SLIP_PREFIX_PATTERN = /^I give myself permission to(?:[\s.…:]+|$)/i;
 
@@ -10,6 +13,13 @@ export interface SlipTotals {
 /** Removes a typed "I give myself permission to", which every card already prints. */
 export function normalizeSlipText(text: string): string {
   return text.trim().replace(SLIP_PREFIX_PATTERN, '');
+}
+
+/** Returns a message for the user when text cannot be saved, or else null. */
+export function getSlipTextError(text: string): string | null {
+  return normalizeSlipText(text) === ''
+    ? 'Finish the sentence first. A few words will do.'
+    : getLengthError(text, TEXT_LIMITS.line);
 }
 
 export function formatUsedCount(usedCount: number): string {
