@@ -4,3 +4,6 @@ export const PATTERN_UNLOCKS = {
   timePattern: { title: 'Time pattern', episodeCount: 5 },
   resilience: { title: 'Resilience', episodeCount: 10 },
 } as const;
+
+/** A line needs two points. */
+export const MOOD_LINE_UNLOCK = { title: 'Mood', checkInCount: 2 } as const;

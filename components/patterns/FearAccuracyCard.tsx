@@ -63,7 +63,7 @@ export function FearAccuracyCard({ outcomeCounts }: FearAccuracyCardProps): Reac
             key={outcome}
             style={[
               styles.segment,
-              { flex: outcomeCounts[outcome], backgroundColor: theme.tints[tint].text },
+              { flex: outcomeCounts[outcome], backgroundColor: theme.tints[tint].fill },
             ]}
           />
         ))}

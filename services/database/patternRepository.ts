@@ -1,19 +1,114 @@
+import { CATEGORY_CONTENT } from '@/content/categories';
+import { BUILT_IN_TRIGGERS } from '@/content/triggers';
+import { rankCounts } from '@/domain/counts';
+import { RECENT_DAY_COUNT } from '@/domain/resilience';
 import type { SqlConnection } from '@/types/database';
+import type { DateRange } from '@/types/dateRange';
+import type { Category } from '@/types/episode';
 import type { Outcome, OutcomeCounts } from '@/types/evidence';
+import type { HourCount, LabeledCount, PatternData } from '@/types/pattern';
+import type { Trigger } from '@/types/trigger';
+import { getTrailingRange } from '@/utils/calendar';
 
-/** Counts the outcomes answered at or after answeredFrom, or all of them by default. */
+import { listCheckIns } from './checkInRepository';
+import { buildRangeFilter } from './rangeFilter';
+import { countRows } from './rows';
+
+/** Counts the outcomes answered in range. Here and below, an omitted range means all time. */
 export async function countOutcomes(
   connection: SqlConnection,
-  answeredFrom: string = '',
+  range?: DateRange,
 ): Promise<OutcomeCounts> {
+  const { condition, parameters } = buildRangeFilter('answeredAt', range);
   const rows = await connection.getAllAsync<{ outcome: Outcome; count: number }>(
     `SELECT outcome, count(*) AS count FROM evidence
-     WHERE outcome IS NOT NULL AND answeredAt >= ? GROUP BY outcome`,
-    [answeredFrom],
+     WHERE outcome IS NOT NULL AND ${condition} GROUP BY outcome`,
+    parameters,
   );
   const outcomeCounts = { happened: 0, partly: 0, didnt: 0 };
   for (const { outcome, count } of rows) {
     outcomeCounts[outcome] = count;
   }
   return outcomeCounts;
+}
+
+export async function countEpisodesByCategory(
+  connection: SqlConnection,
+  range?: DateRange,
+): Promise<LabeledCount[]> {
+  const { condition, parameters } = buildRangeFilter('startedAt', range);
+  const rows = await connection.getAllAsync<{ id: Category; count: number }>(
+    `SELECT category AS id, count(*) AS count FROM episodes WHERE ${condition} GROUP BY category`,
+    parameters,
+  );
+  return rankCounts(rows.map((row) => ({ ...row, label: CATEGORY_CONTENT[row.id].label })));
+}
+
+/** Leaves out the episodes whose triggerId is null or identifies no trigger. */
+export async function countEpisodesByTrigger(
+  connection: SqlConnection,
+  range?: DateRange,
+): Promise<LabeledCount[]> {
+  const { condition, parameters } = buildRangeFilter('startedAt', range);
+  const rows = await connection.getAllAsync<{ triggerId: string | null; count: number }>(
+    `SELECT triggerId, count(*) AS count FROM episodes WHERE ${condition} GROUP BY triggerId`,
+    parameters,
+  );
+  const countsById = new Map(rows.map(({ triggerId, count }) => [triggerId, count]));
+  const triggers = [
+    ...BUILT_IN_TRIGGERS,
+    ...(await connection.getAllAsync<Trigger>('SELECT id, label FROM custom_triggers', [])),
+  ];
+  return rankCounts(
+    triggers.map(({ id, label }) => ({ id, label, count: countsById.get(id) ?? 0 })),
+  );
+}
+
+/** Groups by each episode's own UTC offset, so that travel never moves it to another hour. */
+export function countEpisodesByHour(
+  connection: SqlConnection,
+  range?: DateRange,
+): Promise<HourCount[]> {
+  const { condition, parameters } = buildRangeFilter('startedAt', range);
+  return connection.getAllAsync<HourCount>(
+    `SELECT
+       CAST(strftime('%w', startedAt, utcOffsetMinutes || ' minutes') AS INTEGER) AS weekday,
+       CAST(strftime('%H', startedAt, utcOffsetMinutes || ' minutes') AS INTEGER) AS hour,
+       count(*) AS count
+     FROM episodes WHERE ${condition} GROUP BY weekday, hour`,
+    parameters,
+  );
+}
+
+async function getMeanDropRatio(
+  connection: SqlConnection,
+  range: DateRange,
+): Promise<number | null> {
+  const { condition, parameters } = buildRangeFilter('startedAt', range);
+  // A missing rating makes the ratio NULL, which avg skips.
+  const row = await connection.getFirstAsync<{ ratio: number | null }>(
+    `SELECT avg(max(intensityBefore - intensityAfter, 0) * 1.0 / max(intensityBefore, 1)) AS ratio
+     FROM episodes WHERE ${condition}`,
+    parameters,
+  );
+  return row?.ratio ?? null;
+}
+
+export async function getPatternData(connection: SqlConnection, now: Date): Promise<PatternData> {
+  const recentRange = getTrailingRange(now, RECENT_DAY_COUNT);
+  const recentCheckIns = await listCheckIns(connection, recentRange);
+  return {
+    episodeCount: await countRows(connection, 'episodes'),
+    categoryCounts: await countEpisodesByCategory(connection),
+    triggerCounts: await countEpisodesByTrigger(connection),
+    hourCounts: await countEpisodesByHour(connection),
+    outcomeCounts: await countOutcomes(connection),
+    recentRange,
+    resilienceInputs: {
+      meanDropRatio: await getMeanDropRatio(connection, recentRange),
+      outcomeCounts: await countOutcomes(connection, recentRange),
+      checkInCount: recentCheckIns.length,
+    },
+    recentCheckIns,
+  };
 }
