@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LighthouseArt } from '@/components/art/LighthouseArt';
+import { ArtHeader } from '@/components/ui/ArtHeader';
+import { IconButton } from '@/components/ui/IconButton';
+import { SosButton } from '@/components/ui/SosButton';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsLargeText } from '@/hooks/useTextStyle';
+import { goBack } from '@/utils/navigation';
+
+export function PaywallHeader(): ReactElement {
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
+  const artHeightRatio = isShortScreen || isLargeText ? 0.19 : 0.29;
+
+  return (
+    <ArtHeader art={<LighthouseArt />} height={height * artHeightRatio - insets.top}>
+      <IconButton label="Close" icon="close" onPress={goBack} />
+      <SosButton />
+    </ArtHeader>
+  );
+}
