@@ -93,7 +93,7 @@ export const EXERCISE_THEME: Theme = {
   ...DARK_THEME,
   background: EXERCISE_GRADIENT[1],
   surface: '#FFFFFF14',
-  surfaceMuted: '#FFFFFF1A',
+  surfaceMuted: '#FFFFFF17',
   sheet: '#182A3C',
   border: '#FFFFFF1F',
   textMuted: '#BCCAD8',

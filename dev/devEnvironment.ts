@@ -1,3 +1,4 @@
+import { createApiClient } from '@/services/api/apiClient';
 import type { Services } from '@/types/services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
@@ -12,6 +13,7 @@ const previewParametersSchema = z.object({
   scenario: z.enum(SCENARIO_NAMES).optional(),
   now: z.coerce.date().optional(),
   fontScale: z.coerce.number().default(1),
+  api: z.enum(['server', 'fake', 'none']).default('server'),
   database: z.enum(STORAGE_MODES).default('ok'),
 });
 
@@ -31,7 +33,7 @@ async function persistFakeStates(fakes: Fakes): Promise<void> {
 /** Applies the preview's query parameters once, by removing them from the address. */
 async function applyPreviewParameters({ fakes, services }: DevEnvironment): Promise<void> {
   const url = new URL(window.location.href);
-  const { scenario, now, fontScale, database } = previewParametersSchema.parse(
+  const { scenario, now, fontScale, api, database } = previewParametersSchema.parse(
     Object.fromEntries(url.searchParams),
   );
   Object.keys(previewParametersSchema.shape).forEach((name) => url.searchParams.delete(name));
@@ -42,6 +44,7 @@ async function applyPreviewParameters({ fakes, services }: DevEnvironment): Prom
   }
   fakes.device.state.setState({ fontScale });
   fakes.faults.setState({ database });
+  services.api = { server: services.api, fake: fakes.api, none: createApiClient(undefined) }[api];
 }
 
 export async function createDevEnvironment(): Promise<DevEnvironment> {

@@ -20,6 +20,7 @@ export interface ScheduleState extends NotificationSources {
   /** Null before onboarding. */
   profile: { checkInTime: string | null } | null;
   areNotificationsEnabled: boolean;
+  uses24HourClock: boolean;
   entitlement: CachedEntitlement | null;
 }
 
@@ -86,7 +87,7 @@ export function buildNotificationSchedule(state: ScheduleState, now: Date): Noti
     ...buildCheckInRequests(state, now),
   ].sort((first, second) => first.at.getTime() - second.at.getTime());
   // The trial reminder comes first, so that the limit never removes it.
-  return [buildTrialReminder(state.entitlement), ...requests]
+  return [buildTrialReminder(state.entitlement, state.uses24HourClock), ...requests]
     .filter((request) => request !== null)
     .filter(({ at }) => at > now)
     .slice(0, MAX_REQUEST_COUNT);

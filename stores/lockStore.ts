@@ -14,6 +14,8 @@ type Dependencies = Pick<FeatureDependencies, 'authenticator' | 'clock' | 'prefe
 export interface LockState {
   /** Personal data is shown only in the state "unlocked". */
   lockState: 'unknown' | 'locked' | 'unlocked';
+  /** Increments each time the lock engages, also when it is already locked. */
+  lockCount: number;
   /** Requires loaded preferences. */
   initializeLock: () => void;
   handleAppStatus: (appStatus: AppStatus) => void;
@@ -42,6 +44,7 @@ export function createLockStore({
 
   return createStore<LockState>()((set) => ({
     lockState: 'unknown',
+    lockCount: 0,
 
     initializeLock() {
       set({ lockState: isLockEnabled() ? 'locked' : 'unlocked' });
@@ -56,7 +59,7 @@ export function createLockStore({
         const elapsedMs = nowMs - backgroundedAtMs;
         backgroundedAtMs = null;
         if (isLockEnabled() && (elapsedMs >= LOCK_DELAY_MS || elapsedMs < 0)) {
-          set({ lockState: 'locked' });
+          set(({ lockCount }) => ({ lockState: 'locked', lockCount: lockCount + 1 }));
         }
       }
     },

@@ -21,6 +21,7 @@ type Dependencies = Pick<
   | 'clock'
   | 'database'
   | 'entitlementStore'
+  | 'getSystemSettings'
   | 'keyValueStorage'
   | 'notifier'
   | 'preferencesStore'
@@ -44,6 +45,7 @@ export function createNotificationStore({
   clock,
   database,
   entitlementStore,
+  getSystemSettings,
   keyValueStorage,
   notifier,
   preferencesStore,
@@ -84,6 +86,7 @@ export function createNotificationStore({
         const schedule = buildNotificationSchedule(
           {
             ...sources,
+            uses24HourClock: getSystemSettings().uses24HourClock,
             profile: profileStore.getState().profile,
             entitlement: entitlementStore.getState().entitlement,
             areNotificationsEnabled: areNotificationsEnabled && get().permission === 'granted',

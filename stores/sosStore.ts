@@ -102,6 +102,8 @@ export function createSosStore({ clock, database, generateId }: Dependencies): S
       retryFailedSave() {
         const { episode, saveStatus } = get();
         if (episode !== null && saveStatus === 'failed') {
+          // The failed write may still be blocking the queue.
+          database.disconnect();
           void saveEpisode(episode);
         }
       },

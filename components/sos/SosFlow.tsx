@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { useAppStore } from '@/hooks/useAppStore';
-import { useIsUnlocked } from '@/hooks/useIsUnlocked';
 
 import { SosClosing } from './SosClosing';
 import { SosSteps } from './SosSteps';
@@ -10,7 +9,7 @@ import { SosSteps } from './SosSteps';
 export function SosFlow(): ReactElement | null {
   const startEpisode = useAppStore('sos', (state) => state.startEpisode);
   const recordActivity = useAppStore('sos', (state) => state.recordActivity);
-  const isUnlocked = useIsUnlocked();
+  const lockCount = useAppStore('lock', (state) => state.lockCount);
   const [isFinished, setIsFinished] = useState(false);
   const finishedEpisode = useAppStore('sos', (state) => (isFinished ? state.episode : null));
 
@@ -25,7 +24,5 @@ export function SosFlow(): ReactElement | null {
     return <SosSteps onFinish={handleFinish} />;
   }
   // The key removes typed text from the screen when the app locks; its stored copy remains.
-  return finishedEpisode === null ? null : (
-    <SosClosing key={String(isUnlocked)} episode={finishedEpisode} />
-  );
+  return finishedEpisode === null ? null : <SosClosing key={lockCount} episode={finishedEpisode} />;
 }

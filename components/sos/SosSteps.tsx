@@ -43,7 +43,8 @@ export function SosSteps({ onFinish }: SosStepsProps): ReactElement {
   }
 
   function handleAnswer(answer: SosAnswer): void {
-    if (canAnswer()) {
+    // The first question replaces no other, so it accepts an answer at once.
+    if (stageIndex === 0 || canAnswer()) {
       recordAnswer(answer);
       openStage(stageIndex + 1);
     }

@@ -1,4 +1,3 @@
-import { useAccountSession } from '@/hooks/useAccountSession';
 import { useAppSwitcherCover } from '@/hooks/useAppSwitcherCover';
 import { useBillingUpdates } from '@/hooks/useBillingUpdates';
 import { useNotificationTaps } from '@/hooks/useNotificationTaps';
@@ -11,7 +10,6 @@ export function BackgroundTasks(): null {
   useAppSwitcherCover();
   useQuickActions();
   useBillingUpdates();
-  useAccountSession();
   useTemporaryFileCleanup();
   return null;
 }

@@ -65,7 +65,11 @@ export function createFakeDevice(): FakeDevice {
     screenReader: {
       subscribe(listener) {
         listener(getState().isScreenReaderEnabled);
-        return state.subscribe(({ isScreenReaderEnabled }) => listener(isScreenReaderEnabled));
+        return state.subscribe(({ isScreenReaderEnabled }, previous) => {
+          if (isScreenReaderEnabled !== previous.isScreenReaderEnabled) {
+            listener(isScreenReaderEnabled);
+          }
+        });
       },
       announce: (message) => setState({ announcements: [...getState().announcements, message] }),
       moveFocus: () => undefined,
