@@ -21,3 +21,8 @@ export function buildEmptyEntitlement(checkedAt: Date): Entitlement {
     checkedAt: checkedAt.toISOString(),
   };
 }
+
+/** Returns true when the store granted access at checkedAt. */
+export function hasSubscribedStatus({ status }: Entitlement): boolean {
+  return status !== 'none' && status !== 'expired';
+}

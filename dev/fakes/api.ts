@@ -1,5 +1,9 @@
 import { CODE_LENGTH } from '@/contract/api';
-import { buildEmptyEntitlement, type Entitlement } from '@/contract/entitlement';
+import {
+  buildEmptyEntitlement,
+  hasSubscribedStatus,
+  type Entitlement,
+} from '@/contract/entitlement';
 import { ApiError, type ApiClient } from '@/types/account';
 import type { Clock } from '@/types/device';
 import { createStore } from 'zustand';
@@ -95,7 +99,12 @@ export function createFakeApi(clock: Clock, faults: FaultStore): FakeApi {
       if (hasOtherOwner) {
         throw new ApiError('conflict');
       }
-      setPurchase(email, purchase);
+      const isSubscribed = hasSubscribedStatus(await getEntitlement(token));
+      const isSamePurchase = getState().purchasesByEmail[email]?.purchaseId === purchase.purchaseId;
+      // As on the server, an ended purchase does not hide another one that grants access.
+      if (!isSubscribed || isSamePurchase || hasSubscribedStatus(purchase.entitlement)) {
+        setPurchase(email, purchase);
+      }
       return getEntitlement(token);
     },
   };

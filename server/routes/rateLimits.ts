@@ -1,0 +1,7 @@
+import type { RouteShorthandOptions } from 'fastify';
+
+/** Limits are per IP address and minute. They are generous, since a carrier's users share one. */
+export const DEFAULT_REQUESTS_PER_MINUTE = 300;
+
+/** For routes that send mail or check a code. */
+export const CODE_ROUTE_OPTIONS: RouteShorthandOptions = { config: { rateLimit: { max: 30 } } };
