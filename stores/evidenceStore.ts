@@ -1,9 +1,61 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { applyEvidenceForm } from '@/domain/followUp';
+import {
+  findManualEvidence,
+  listFollowUps,
+  saveFollowUp,
+} from '@/services/database/followUpRepository';
+import { countOutcomes } from '@/services/database/patternRepository';
+import { deleteRow } from '@/services/database/rows';
+import type { Evidence, OutcomeCounts } from '@/types/evidence';
+import type { EvidenceFormValues, FollowUp } from '@/types/followUp';
+import type { PagedList, Resource } from '@/types/resource';
+
 import type { FeatureDependencies } from './featureDependencies';
+import { createPagedLoader, LOADING } from './resource';
 
-export type EvidenceState = object;
+type Dependencies = Pick<FeatureDependencies, 'clock' | 'database'>;
 
-export function createEvidenceStore(_dependencies: FeatureDependencies): StoreApi<EvidenceState> {
-  return createStore<EvidenceState>()(() => ({}));
+export interface EvidenceState {
+  followUps: Resource<PagedList<FollowUp>>;
+  /** Loads with followUps. */
+  outcomeCounts: OutcomeCounts;
+  loadEvidence: () => Promise<void>;
+  loadNextPage: () => Promise<void>;
+  findPrediction: (id: string) => Promise<Evidence | null>;
+  /** Inserts or updates a manual prediction. */
+  savePrediction: (evidence: Evidence, values: EvidenceFormValues) => Promise<void>;
+  deletePrediction: (id: string) => Promise<void>;
+}
+
+export function createEvidenceStore({ clock, database }: Dependencies): StoreApi<EvidenceState> {
+  return createStore<EvidenceState>()((set, get) => {
+    const { reload, loadNextPage } = createPagedLoader<FollowUp>({
+      fetchPage: (request) =>
+        database.read(async (connection) => {
+          set({ outcomeCounts: await countOutcomes(connection) });
+          return listFollowUps(connection, request);
+        }),
+      getResource: () => get().followUps,
+      setResource: (followUps) => set({ followUps }),
+    });
+
+    return {
+      followUps: LOADING,
+      outcomeCounts: { happened: 0, partly: 0, didnt: 0 },
+      loadEvidence: reload,
+      loadNextPage,
+
+      findPrediction: (id) => database.read((connection) => findManualEvidence(connection, id)),
+
+      savePrediction: (evidence, values) =>
+        database.erase((connection) =>
+          saveFollowUp(connection, applyEvidenceForm(evidence, values, clock.getNow())),
+        ),
+
+      deletePrediction: (id) =>
+        database.erase((connection) => deleteRow(connection, 'evidence', id)),
+    };
+  });
 }

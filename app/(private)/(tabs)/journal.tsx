@@ -8,6 +8,8 @@ import { ReceiptsSection } from '@/components/receipts/ReceiptsSection';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TopLevelHeader } from '@/components/ui/TopLevelHeader';
+import { useAppStore } from '@/hooks/useAppStore';
+import { formatCount } from '@/utils/text';
 
 const SECTIONS = [
   {
@@ -25,7 +27,7 @@ const SECTIONS = [
   {
     value: 'receipts',
     label: 'Receipts',
-    subtitle: 'Compliments and wins',
+    subtitle: 'Kind words and wins',
     Content: ReceiptsSection,
   },
   {
@@ -39,11 +41,16 @@ const SECTIONS = [
 export default function JournalScreen(): ReactElement {
   const parameters = useLocalSearchParams<{ section?: string }>();
   const section = SECTIONS.find(({ value }) => value === parameters.section) ?? SECTIONS[0];
+  const episodeCount = useAppStore('episode', (state) => state.episodeCount);
+  const subtitle =
+    section.value === 'episodes' && episodeCount > 0
+      ? formatCount(episodeCount, 'episode')
+      : section.subtitle;
 
   return (
     <ListScreen
       header={
-        <TopLevelHeader title="Journal" subtitle={section.subtitle}>
+        <TopLevelHeader title="Journal" subtitle={subtitle}>
           <SegmentedControl
             label="Journal section"
             options={SECTIONS}

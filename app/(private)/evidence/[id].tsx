@@ -1,0 +1,26 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { PredictionForm } from '@/components/evidence/PredictionForm';
+import { ReadOnlyPrediction } from '@/components/evidence/ReadOnlyPrediction';
+import { RecordLoader } from '@/components/journal/RecordLoader';
+import { useAccess } from '@/hooks/useAccess';
+import { useAppStore } from '@/hooks/useAppStore';
+
+export default function PredictionScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const findPrediction = useAppStore('evidence', (state) => state.findPrediction);
+  const canEdit = useAccess('editCollectionItem');
+
+  return (
+    <RecordLoader title="Prediction" id={id} findRecord={findPrediction}>
+      {(evidence) =>
+        canEdit ? (
+          <PredictionForm evidence={evidence} />
+        ) : (
+          <ReadOnlyPrediction evidence={evidence} />
+        )
+      }
+    </RecordLoader>
+  );
+}

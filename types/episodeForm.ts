@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import { categorySchema, type Category, type Episode } from './episode';
+import { intensitySchema } from './fields';
+import type { UnsavedForm } from './unsavedForm';
+
+const quickLogValuesSchema = z.object({
+  category: categorySchema.nullable(),
+  intensityBefore: intensitySchema.nullable(),
+  triggerId: z.string().nullable(),
+  note: z.string(),
+});
+export type QuickLogValues = z.infer<typeof quickLogValuesSchema>;
+
+export interface ValidQuickLogValues extends QuickLogValues {
+  category: Category;
+  intensityBefore: number;
+}
+
+export const QUICK_LOG_FORM: UnsavedForm<QuickLogValues> = {
+  id: 'quickLog',
+  schema: quickLogValuesSchema,
+  initialValues: { category: null, intensityBefore: null, triggerId: null, note: '' },
+};
+
+export interface EpisodeFormValues extends Pick<
+  Episode,
+  'category' | 'triggerId' | 'intensityBefore' | 'intensityAfter'
+> {
+  /** startedAt as toWallClockDate returns it, in milliseconds. */
+  wallClockMs: number;
+  note: string;
+  fearedOutcome: string;
+}
