@@ -9,7 +9,7 @@ import type { DateRange } from '@/types/dateRange';
 import type { LabeledCount } from '@/types/pattern';
 import { listWeekdays, type Weekday } from '@/utils/calendar';
 import { formatLocalDate } from '@/utils/dates';
-import { formatCount } from '@/utils/text';
+import { formatCount, quoteText } from '@/utils/text';
 
 import { findUniqueMaximum } from './counts';
 import { RECENT_DAY_COUNT } from './resilience';
@@ -45,7 +45,7 @@ export function countByMood(checkIns: CheckIn[]): LabeledCount[] {
 
 /** Ignores the order of recentCheckIns, so that it cannot announce a decline. */
 export function describeMoods(recentCheckIns: CheckIn[]): string {
-  const total = `${formatCount(recentCheckIns.length, 'check-in')} in the last ${RECENT_DAY_COUNT} days`;
+  const total = `${formatCount(recentCheckIns.length, 'check-in')} in ${RECENT_DAY_COUNT} days`;
   const maximum = findUniqueMaximum(countByMood(recentCheckIns));
-  return maximum === null ? `${total}.` : `${total}, most often ${maximum.label.toLowerCase()}.`;
+  return maximum === null ? `${total}.` : `${total}, most often ${quoteText(maximum.label)}.`;
 }

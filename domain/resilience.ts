@@ -5,6 +5,11 @@ import { computeFearAccuracyPercent } from './fearAccuracy';
 /** The number of local dates, today included, that resilience and the mood line cover. */
 export const RECENT_DAY_COUNT = 30;
 
+const TERM_WEIGHTS = [
+  { name: 'intensityDrop', maxPoints: 40 },
+  { name: 'fearOutcomes', maxPoints: 30 },
+  { name: 'checkIns', maxPoints: 30 },
+] as const;
 const FULL_CHECK_IN_COUNT = 20;
 const ESTIMATED_RATIO = 0.5;
 // Floating-point error can leave a sum such as 41.5 just below the half.
@@ -12,7 +17,7 @@ const ROUNDING_TOLERANCE = 1e-9;
 
 export interface ResilienceTerm {
   name: ResilienceTermName;
-  /** Unrounded. */
+  /** The term's increment of the rounded running total, so that the terms add up to the score. */
   points: number;
   maxPoints: number;
   /** True when the term has no data and counts as half of maxPoints. */
@@ -20,31 +25,40 @@ export interface ResilienceTerm {
 }
 
 interface Resilience {
-  /** An integer from 0 to 100. */
+  /** The exact sum, rounded once: an integer from 0 to 100. */
   score: number;
   terms: ResilienceTerm[];
 }
 
-function buildTerm(
-  name: ResilienceTermName,
-  maxPoints: number,
-  ratio: number | null,
-): ResilienceTerm {
-  const points = maxPoints * (ratio ?? ESTIMATED_RATIO);
-  return { name, points, maxPoints, isEstimated: ratio === null };
-}
-
-export function computeResilience({
+/** Each ratio is from 0 to 1, or null when its term has no data. */
+function computeTermRatios({
   meanDropRatio,
   outcomeCounts,
   checkInCount,
-}: ResilienceInputs): Resilience {
+}: ResilienceInputs): Record<ResilienceTermName, number | null> {
   const fearPercent = computeFearAccuracyPercent(outcomeCounts);
-  const terms = [
-    buildTerm('intensityDrop', 40, meanDropRatio),
-    buildTerm('fearOutcomes', 30, fearPercent === null ? null : (100 - fearPercent) / 100),
-    buildTerm('checkIns', 30, Math.min(checkInCount / FULL_CHECK_IN_COUNT, 1)),
-  ];
-  const totalPoints = terms.reduce((sum, { points }) => sum + points, 0);
-  return { score: Math.round(totalPoints + ROUNDING_TOLERANCE), terms };
+  return {
+    intensityDrop: meanDropRatio,
+    fearOutcomes: fearPercent === null ? null : 1 - fearPercent / 100,
+    checkIns: Math.min(checkInCount / FULL_CHECK_IN_COUNT, 1),
+  };
+}
+
+export function computeResilience(inputs: ResilienceInputs): Resilience {
+  const ratios = computeTermRatios(inputs);
+  const terms: ResilienceTerm[] = [];
+  let exactTotal = 0;
+  let score = 0;
+  for (const { name, maxPoints } of TERM_WEIGHTS) {
+    const previousScore = score;
+    exactTotal += maxPoints * (ratios[name] ?? ESTIMATED_RATIO);
+    score = Math.round(exactTotal + ROUNDING_TOLERANCE);
+    terms.push({
+      name,
+      maxPoints,
+      points: score - previousScore,
+      isEstimated: ratios[name] === null,
+    });
+  }
+  return { score, terms };
 }

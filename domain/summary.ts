@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 
 import { MAX_INTENSITY } from '@/constants/limits';
+import { OUTCOME_CONTENT } from '@/content/outcomes';
 import { OUTCOMES, type OutcomeCounts } from '@/types/evidence';
 import type { LabeledCount } from '@/types/pattern';
 import type {
@@ -11,17 +12,21 @@ import type {
   SummarySection,
 } from '@/types/summary';
 import { formatLocalDate, formatMonthDay } from '@/utils/dates';
-import { formatDecimal } from '@/utils/decimals';
 import { formatCount, formatNumber } from '@/utils/text';
 
 import { countByMood } from './checkIn';
 import { computeFearAccuracyPercent, countAnswers } from './fearAccuracy';
-import { buildNoteSections, OUTCOME_LABELS } from './summaryNotes';
+import { buildNoteSections } from './summaryNotes';
 import { countByDayPart } from './timePattern';
 
 interface SummaryOptions {
   areNotesIncluded: boolean;
   uses24HourClock: boolean;
+}
+
+/** Returns value with at most one decimal place: "7", "6.5". */
+function formatDecimal(value: number): string {
+  return String(Math.round(value * 10) / 10);
 }
 
 function buildEpisodeFigures({
@@ -42,7 +47,7 @@ function buildEpisodeFigures({
   if (meanIntensity !== null) {
     figures.push({
       label: 'Average intensity at the start',
-      value: `${formatDecimal(meanIntensity)} of ${MAX_INTENSITY}`,
+      value: `${formatDecimal(meanIntensity)}/${MAX_INTENSITY}`,
     });
   }
   if (meanRatedBefore !== null && meanRatedAfter !== null) {
@@ -77,7 +82,7 @@ function buildSections(data: SummaryData): SummarySection[] {
   const { outcomeCounts } = data;
   const labeledOutcomeCounts = OUTCOMES.map((outcome) => ({
     id: outcome,
-    label: OUTCOME_LABELS[outcome],
+    label: OUTCOME_CONTENT[outcome].badgeLabel,
     count: outcomeCounts[outcome],
   }));
   return [

@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { CATEGORY_CONTENT } from '@/content/categories';
 import { MOOD_LABELS } from '@/content/moods';
+import { OUTCOME_CONTENT } from '@/content/outcomes';
 import type { CheckIn } from '@/types/checkIn';
 import type { Episode } from '@/types/episode';
 import type {
@@ -14,8 +15,6 @@ import type {
 import { formatTime, toWallClockDate } from '@/utils/dates';
 
 const DAY_FORMAT = 'EEE, MMM d';
-
-export const OUTCOME_LABELS = { happened: 'Happened', partly: 'Partly', didnt: 'Didn’t happen' };
 
 function buildNote(id: string, captionParts: string[], texts: (string | null)[]): SummaryNote {
   return {
@@ -45,7 +44,10 @@ function buildEpisodeNote(episode: Episode, uses24HourClock: boolean): SummaryNo
 function buildEvidenceNote(evidence: AnsweredEvidence): SummaryNote {
   return buildNote(
     evidence.id,
-    [format(parseISO(evidence.answeredAt), DAY_FORMAT), OUTCOME_LABELS[evidence.outcome]],
+    [
+      format(parseISO(evidence.answeredAt), DAY_FORMAT),
+      OUTCOME_CONTENT[evidence.outcome].badgeLabel,
+    ],
     [formatFear(evidence.prediction), evidence.outcomeNote],
   );
 }

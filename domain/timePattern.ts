@@ -9,15 +9,15 @@ import { findUniqueMaximum, formatShare, sumCounts } from './counts';
 const DAY_PART_HOUR_COUNT = 6;
 
 const DAY_PARTS = [
-  { startHour: 0, label: 'Early hours' },
-  { startHour: 6, label: 'Morning' },
-  { startHour: 12, label: 'Afternoon' },
-  { startHour: 18, label: 'Evening' },
+  { id: 'earlyHours', startHour: 0, label: 'Early hours' },
+  { id: 'morning', startHour: 6, label: 'Morning' },
+  { id: 'afternoon', startHour: 12, label: 'Afternoon' },
+  { id: 'evening', startHour: 18, label: 'Evening' },
 ];
 
 export function countByDayPart(hourCounts: HourCount[]): LabeledCount[] {
-  return DAY_PARTS.map(({ startHour, label }) => ({
-    id: String(startHour),
+  return DAY_PARTS.map(({ id, startHour, label }) => ({
+    id,
     label,
     count: sumCounts(
       hourCounts.filter(({ hour }) => hour >= startHour && hour < startHour + DAY_PART_HOUR_COUNT),
@@ -29,17 +29,21 @@ function countWeekdayByDayPart(hourCounts: HourCount[], { index }: Weekday): Lab
   return countByDayPart(hourCounts.filter(({ weekday }) => weekday === index));
 }
 
-/** Names the busiest part of a weekday, else the busiest part of the day, else no pattern. */
+function formatWeekdayPart({ name }: Weekday, { id, label }: LabeledCount): string {
+  return id === 'earlyHours' ? `in ${name}’s early hours` : `on ${name} ${label.toLowerCase()}s`;
+}
+
+/** Names the most frequent part of a weekday, else the most frequent part of the day, else no pattern. */
 export function describeTimePattern(hourCounts: HourCount[]): string {
   const weekdayPartCounts = WEEKDAYS.flatMap((weekday) =>
     countWeekdayByDayPart(hourCounts, weekday).map((dayPart) => ({
       ...dayPart,
-      label: `${weekday.name}s, in the ${dayPart.label.toLowerCase()}`,
+      label: formatWeekdayPart(weekday, dayPart),
     })),
   );
   const weekdayPart = findUniqueMaximum(weekdayPartCounts);
   if (weekdayPart !== null) {
-    return `Most often on ${weekdayPart.label}: ${formatShare(weekdayPart, hourCounts)}.`;
+    return `Most often ${weekdayPart.label}: ${formatShare(weekdayPart, hourCounts)}.`;
   }
   const dayPart = findUniqueMaximum(countByDayPart(hourCounts));
   if (dayPart !== null) {

@@ -65,7 +65,7 @@ export default function SummaryScreen(): ReactElement {
           ) : (
             <EmptyState
               icon="log"
-              title={`Nothing from the last ${weekCount} weeks`}
+              title="Nothing in these weeks"
               message="Episodes, answered fears and check-ins show up here."
               action={<Button label="Log an episode" onPress={() => router.navigate('/log')} />}
             />

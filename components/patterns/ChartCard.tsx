@@ -21,26 +21,26 @@ export function ChartCard({ title, headline, details, children }: ChartCardProps
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <View style={styles.text}>
-          <AppText variant="heading" role="heading">
+      <View>
+        <View style={styles.titleRow}>
+          <AppText variant="heading" role="heading" style={styles.title}>
             {title}
           </AppText>
-          {headline ? (
-            <AppText variant="small" isMuted>
-              {headline}
-            </AppText>
+          {details ? (
+            <View style={styles.infoButton}>
+              <IconButton
+                label={details.title}
+                icon="information-circle-outline"
+                variant="plain"
+                onPress={() => setIsSheetOpen(true)}
+              />
+            </View>
           ) : null}
         </View>
-        {details ? (
-          <View style={styles.infoButton}>
-            <IconButton
-              label={details.title}
-              icon="information-circle-outline"
-              variant="plain"
-              onPress={() => setIsSheetOpen(true)}
-            />
-          </View>
+        {headline ? (
+          <AppText variant="small" isMuted>
+            {headline}
+          </AppText>
         ) : null}
       </View>
       {children}
@@ -55,7 +55,8 @@ export function ChartCard({ title, headline, details, children }: ChartCardProps
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.gap },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.card },
-  text: { flex: 1 },
+  // The info button overflows the row, and must receive the taps where it overlaps the headline.
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.card, zIndex: 1 },
+  title: { flex: 1 },
   infoButton: { margin: -10 },
 });

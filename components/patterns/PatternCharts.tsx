@@ -77,7 +77,7 @@ export function PatternCharts({ data }: PatternChartsProps): ReactElement {
       <FearAccuracyCard outcomeCounts={data.outcomeCounts} />
       <UnlockGate
         title={MOOD_LINE_UNLOCK.title}
-        description="How recent days have felt"
+        description="How the last 30 days felt"
         icon={
           <Tile tint="purple" size={46}>
             <MoodFace mood={4} size={30} />

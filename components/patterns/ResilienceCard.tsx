@@ -13,7 +13,6 @@ import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useIsLargeText } from '@/hooks/useTextStyle';
 import { useTheme } from '@/hooks/useTheme';
 import type { ResilienceInputs } from '@/types/pattern';
-import { formatDecimal } from '@/utils/decimals';
 
 import { ChartCard } from './ChartCard';
 import { ResilienceDetails } from './ResilienceDetails';
@@ -32,11 +31,11 @@ function TermRow({ term: { name, points, maxPoints } }: TermRowProps): ReactElem
           {label}
         </AppText>
         <AppText variant="caption" isMuted>
-          {formatDecimal(points)}/{maxPoints}
+          {points}/{maxPoints}
         </AppText>
       </View>
       <ProgressBar
-        label={`${label}: ${formatDecimal(points)} of ${maxPoints}`}
+        label={`${label}: ${points} of ${maxPoints}`}
         value={points / maxPoints}
         color={tints.green.fill}
       />

@@ -1,5 +1,4 @@
 import { CATEGORY_CONTENT } from '@/content/categories';
-import { BUILT_IN_TRIGGERS } from '@/content/triggers';
 import { rankCounts } from '@/domain/counts';
 import { RECENT_DAY_COUNT } from '@/domain/resilience';
 import type { SqlConnection } from '@/types/database';
@@ -7,12 +6,12 @@ import type { DateRange } from '@/types/dateRange';
 import type { Category } from '@/types/episode';
 import type { Outcome, OutcomeCounts } from '@/types/evidence';
 import type { HourCount, LabeledCount, PatternData } from '@/types/pattern';
-import type { Trigger } from '@/types/trigger';
 import { getTrailingRange } from '@/utils/calendar';
 
 import { listCheckIns } from './checkInRepository';
 import { buildRangeFilter } from './rangeFilter';
 import { countRows } from './rows';
+import { getTriggerLabels } from './triggerRepository';
 
 /** Counts the outcomes answered in range. Here and below, an omitted range means all time. */
 export async function countOutcomes(
@@ -55,12 +54,9 @@ export async function countEpisodesByTrigger(
     parameters,
   );
   const countsById = new Map(rows.map(({ triggerId, count }) => [triggerId, count]));
-  const triggers = [
-    ...BUILT_IN_TRIGGERS,
-    ...(await connection.getAllAsync<Trigger>('SELECT id, label FROM custom_triggers', [])),
-  ];
+  const labelsById = await getTriggerLabels(connection);
   return rankCounts(
-    triggers.map(({ id, label }) => ({ id, label, count: countsById.get(id) ?? 0 })),
+    [...labelsById].map(([id, label]) => ({ id, label, count: countsById.get(id) ?? 0 })),
   );
 }
 
