@@ -6,7 +6,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 export { RouteErrorBoundary as ErrorBoundary } from '@/components/startup/RouteErrorBoundary';
 
 export default function DefusionScreen(): ReactElement {
-  const isLocked = useAppStore('lock', (state) => state.lockState === 'locked');
+  const lockCount = useAppStore('lock', (state) => state.lockCount);
   // The key discards the typed thought when the app locks.
-  return <DefusionFlow key={String(isLocked)} />;
+  return <DefusionFlow key={lockCount} />;
 }

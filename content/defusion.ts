@@ -19,9 +19,9 @@ export function getDefusionClosing(believability: number | null): {
 } {
   if (believability !== null && believability >= HIGH_BELIEVABILITY) {
     return {
-      title: 'Some thoughts hold on',
+      title: 'Some thoughts stick',
       message:
-        'You didn’t do it wrong. It can feel true, and you still get to choose what you do next.',
+        'You didn’t do it wrong. It can feel true, and your next move is still yours.',
     };
   }
   return {

@@ -4,8 +4,9 @@ import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import type { SkillId } from '@/types/skill';
 
 import { Cloud } from './Cloud';
-import { RoundScene, Sun } from './RoundScene';
+import { RoundScene } from './RoundScene';
 import { Sailboat } from './Sailboat';
+import { Sun } from './Sun';
 
 function IcebergScene(): ReactElement {
   return (

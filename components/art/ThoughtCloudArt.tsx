@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
 import { Cloud } from './Cloud';
-import { RoundScene, Sun } from './RoundScene';
+import { RoundScene } from './RoundScene';
 import { Sailboat } from './Sailboat';
+import { Sun } from './Sun';
 
 interface ThoughtCloudArtProps {
   size: number;

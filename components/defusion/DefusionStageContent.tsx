@@ -45,7 +45,7 @@ export function DefusionStageContent({
             onChangeText={(thought) => onChange({ thought })}
             multiline
           />
-          <Notice message={SELF_HARM_NOTE} icon="call-outline" />
+          <Notice message={SELF_HARM_NOTE} icon="call-outline" tint="green" />
         </>
       );
     case 'distance':

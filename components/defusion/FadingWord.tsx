@@ -11,7 +11,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { Circle } from '@/components/ui/Circle';
+import { RingedCircle } from '@/components/ui/Circle';
+import { RADIUS } from '@/constants/layout';
 import { PULSE_INTERVAL_MS, REPETITION_DURATION_MS } from '@/domain/defusion';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import type { StepTimer } from '@/hooks/useStepTimer';
@@ -26,13 +27,13 @@ interface FadingWordProps {
   timer: StepTimer;
 }
 
-/** The word fades, shrinks and rises over a pulsing disc. Reduce Motion leaves only the fades. */
+/** The word fades, shrinks and rises in a pulsing ring. Reduce Motion leaves only the fades. */
 export function FadingWord({
   word,
   timer: { isRunning, getElapsedMs },
 }: FadingWordProps): ReactElement {
   const theme = useTheme();
-  const discSize = useIsCompactLayout() ? 190 : 300;
+  const ringSize = useIsCompactLayout() ? 230 : 330;
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
 
@@ -51,31 +52,28 @@ export function FadingWord({
   const pulseStyle = useAnimatedStyle(() => {
     const pulseProgress = (progress.get() * PULSE_COUNT) % 1;
     return {
-      opacity: interpolate(pulseProgress, [0, 0.15, 1], [0, 0.2, 0]),
-      transform: [{ scale: isMotionReduced ? 1 : interpolate(pulseProgress, [0, 1], [0.7, 1]) }],
+      opacity: interpolate(pulseProgress, [0, 0.15, 1], [0, 0.7, 0]),
+      transform: [{ scale: isMotionReduced ? 1 : interpolate(pulseProgress, [0, 1], [0.8, 1]) }],
     };
   });
-  const discStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(progress.get(), [0, 1], [1, 0.1]),
-  }));
+  const sunStyle = useAnimatedStyle(() => ({ opacity: interpolate(progress.get(), [0, 0.5, 1], [0, 1, 1]) }));
   const wordStyle = useAnimatedStyle(() => {
     const motionProgress = isMotionReduced ? 0 : progress.get();
     return {
-      opacity: interpolate(progress.get(), [0, 1], [1, 0.25]),
+      opacity: interpolate(progress.get(), [0, 0.5, 1], [1, 0.85, 0.2]),
       transform: [
-        { translateY: interpolate(motionProgress, [0, 1], [0, -0.45 * discSize]) },
-        { scale: interpolate(motionProgress, [0, 1], [1, 0.4]) },
+        { translateY: interpolate(motionProgress, [0, 1], [0, -0.6 * ringSize]) },
+        { scale: interpolate(motionProgress, [0, 1], [1, 0.3]) },
       ],
     };
   });
+  const ringStyle = { width: ringSize, height: ringSize, borderColor: theme.sos };
 
   return (
-    <View style={[styles.container, { minHeight: discSize }]}>
-      <Animated.View style={[styles.layer, pulseStyle]}>
-        <Circle size={discSize} color={theme.sos} />
-      </Animated.View>
-      <Animated.View style={[styles.layer, discStyle]}>
-        <Circle size={discSize * 0.72} color={theme.onSos} />
+    <View style={[styles.container, { minHeight: ringSize }]}>
+      <Animated.View style={[styles.ring, ringStyle, pulseStyle]} />
+      <Animated.View style={[styles.sun, sunStyle]}>
+        <RingedCircle size={ringSize * 0.7} color={theme.sos} />
       </Animated.View>
       <Animated.View style={wordStyle}>
         <SelectedWord word={word} />
@@ -86,5 +84,6 @@ export function FadingWord({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  layer: { position: 'absolute' },
+  ring: { position: 'absolute', borderWidth: 3, borderRadius: RADIUS.full },
+  sun: { position: 'absolute' },
 });

@@ -23,7 +23,7 @@ export function MethodStep({ word, onSelect }: MethodStepProps): ReactElement {
       <ListCard>
         <ListRow
           title="Repeat it"
-          subtitle="Say it for 30 seconds, like any other sound"
+          subtitle="Say it aloud for 30 seconds"
           leading={<IconTile icon="repeat" tint="green" />}
           onPress={() => onSelect('repetition')}
         />
@@ -39,5 +39,5 @@ export function MethodStep({ word, onSelect }: MethodStepProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  word: { flexGrow: 1, justifyContent: 'center' },
+  word: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -56,7 +56,7 @@ export function SkillIntroduction({ skill, onStart }: SkillIntroductionProps): R
       {hasMedicalCaution ? (
         <Notice message={skill.caution} icon="alert-circle-outline" tint="amber" />
       ) : (
-        <Notice message={skill.caution} />
+        <Notice message={skill.caution} tint="green" />
       )}
     </UntimedStepScreen>
   );

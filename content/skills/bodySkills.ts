@@ -124,7 +124,7 @@ const TIPP: Skill = {
 const GROUNDING: Skill = {
   id: 'grounding',
   title: '5-4-3-2-1 grounding',
-  summary: 'When your mind has left the room',
+  summary: 'When you feel far away',
   introduction: 'Come back to where you are, one sense at a time.',
   caution: 'Skip any sense that’s hard to use or too much right now. Imagining counts too.',
   steps: GROUNDING_SENSES.map(({ count }, senseIndex) => ({

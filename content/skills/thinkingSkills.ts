@@ -3,7 +3,7 @@ import type { Skill } from '@/types/skill';
 const CHECK_THE_FACTS: Skill = {
   id: 'check-the-facts',
   title: 'Check the facts',
-  summary: 'When the story is running ahead',
+  summary: 'When the story runs ahead',
   introduction: 'Sort what you know from what you fear. The feeling is real either way.',
   caution:
     'Thinking is hard at 8 out of 10 or more, so try breathing or grounding first. Some rejection is real, and this won’t ask you to pretend otherwise.',
@@ -66,7 +66,7 @@ const CHECK_THE_FACTS: Skill = {
 const OPPOSITE_ACTION: Skill = {
   id: 'opposite-action',
   title: 'Opposite action',
-  summary: 'When you want to hide or lash out',
+  summary: 'When you’d hide or lash out',
   introduction: 'When an urge would make things worse, take one small step the other way.',
   caution:
     'Don’t use this to move toward someone who is unsafe or who mistreats you. An urge to protect yourself from them is worth following.',
@@ -122,7 +122,7 @@ const OPPOSITE_ACTION: Skill = {
 const RADICAL_ACCEPTANCE: Skill = {
   id: 'radical-acceptance',
   title: 'Radical acceptance',
-  summary: 'When it really happened, and it hurts',
+  summary: 'When it really happened',
   introduction: 'Rest from arguing with something that can’t be undone.',
   caution:
     'Accepting that it happened doesn’t mean it was okay, or that you should stay where you’re being harmed. If this brings up trauma, stop and try grounding.',
