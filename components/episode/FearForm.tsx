@@ -15,7 +15,7 @@ import { TEXT_LIMITS } from '@/constants/limits';
 import { useAnswerGuard } from '@/hooks/useAnswerGuard';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useUnsavedForm } from '@/hooks/useUnsavedForm';
 import { FEAR_FORM } from '@/types/unsavedForm';
@@ -29,7 +29,7 @@ interface FearFormProps {
 /** The one question that follows a saved episode. */
 export function FearForm({ episodeId }: FearFormProps): ReactElement {
   const saveFearedOutcome = useAppStore('episode', (state) => state.saveFearedOutcome);
-  const isShortScreen = useIsShortScreen();
+  const isCompactLayout = useIsCompactLayout();
   const canAnswer = useAnswerGuard(episodeId);
   const { values, updateValues, eraseStoredValues } = useUnsavedForm(FEAR_FORM);
   const hasText = trimToNull(values.text) !== null;
@@ -67,7 +67,7 @@ export function FearForm({ episodeId }: FearFormProps): ReactElement {
       }
     >
       <View style={styles.summary}>
-        <CalmSeaArt size={isShortScreen ? 72 : 148} />
+        <CalmSeaArt size={isCompactLayout ? 72 : 148} />
         <FocusedHeading variant="title" isCentered>
           You gave it a name
         </FocusedHeading>

@@ -19,7 +19,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/layout';
 import { OUTCOME_CONTENT } from '@/content/outcomes';
 import { useAnswerGuard } from '@/hooks/useAnswerGuard';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useTheme } from '@/hooks/useTheme';
 import type { AnswerResult } from '@/stores/followUpStore';
 import { goBack } from '@/utils/navigation';
@@ -27,7 +27,7 @@ import { goBack } from '@/utils/navigation';
 /** A fear that came true, even partly, gets support and no statistic. */
 export function FollowUpResult({ outcome, outcomeCounts, plan }: AnswerResult): ReactElement {
   const theme = useTheme();
-  const isShortScreen = useIsShortScreen();
+  const isCompactLayout = useIsCompactLayout();
   const canClose = useAnswerGuard(outcome);
   const { resultTitle, resultMessage } = OUTCOME_CONTENT[outcome];
   const hasHappened = outcome !== 'didnt';
@@ -45,11 +45,11 @@ export function FollowUpResult({ outcome, outcomeCounts, plan }: AnswerResult): 
     >
       <FadeIn style={styles.summary}>
         {hasHappened ? (
-          <RingedCircle size={isShortScreen ? 80 : 112} color={theme.sos}>
-            <Icon name="heart" size={isShortScreen ? 20 : 28} color={theme.onSos} />
+          <RingedCircle size={isCompactLayout ? 80 : 112} color={theme.sos}>
+            <Icon name="heart" size={isCompactLayout ? 20 : 28} color={theme.onSos} />
           </RingedCircle>
         ) : (
-          <CalmSeaArt size={isShortScreen ? 80 : 164} />
+          <CalmSeaArt size={isCompactLayout ? 80 : 164} />
         )}
         <FocusedHeading variant="title" isCentered>
           {resultTitle}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { PredictionForm } from '@/components/evidence/PredictionForm';
 import { ReadOnlyPrediction } from '@/components/evidence/ReadOnlyPrediction';
-import { RecordLoader } from '@/components/journal/RecordLoader';
+import { RecordLoader } from '@/components/ui/RecordLoader';
 import { useAccess } from '@/hooks/useAccess';
 import { useAppStore } from '@/hooks/useAppStore';
 
@@ -13,7 +13,13 @@ export default function PredictionScreen(): ReactElement {
   const canEdit = useAccess('editCollectionItem');
 
   return (
-    <RecordLoader title="Prediction" id={id} findRecord={findPrediction}>
+    <RecordLoader
+      title="Prediction"
+      id={id}
+      findRecord={findPrediction}
+      icon="evidence"
+      missingTitle="This prediction isn’t here"
+    >
       {(evidence) =>
         canEdit ? (
           <PredictionForm evidence={evidence} />

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { FollowUpFlow } from '@/components/followUp/FollowUpFlow';
-import { RecordLoader } from '@/components/journal/RecordLoader';
+import { RecordLoader } from '@/components/ui/RecordLoader';
 import { useAppStore } from '@/hooks/useAppStore';
 
 export default function FollowUpScreen(): ReactElement {
@@ -10,7 +10,13 @@ export default function FollowUpScreen(): ReactElement {
   const findFollowUp = useAppStore('followUp', (state) => state.findFollowUp);
 
   return (
-    <RecordLoader title="Looking back" id={id} findRecord={findFollowUp}>
+    <RecordLoader
+      title="Looking back"
+      id={id}
+      findRecord={findFollowUp}
+      icon="evidence"
+      missingTitle="Nothing to answer here"
+    >
       {(followUp) => <FollowUpFlow followUp={followUp} />}
     </RecordLoader>
   );

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EpisodeForm } from '@/components/episode/EpisodeForm';
-import { RecordLoader } from '@/components/journal/RecordLoader';
+import { RecordLoader } from '@/components/ui/RecordLoader';
 import { useAppStore } from '@/hooks/useAppStore';
 
 export default function EditEpisodeScreen(): ReactElement {
@@ -10,7 +10,13 @@ export default function EditEpisodeScreen(): ReactElement {
   const findEpisodeDetail = useAppStore('episode', (state) => state.findEpisodeDetail);
 
   return (
-    <RecordLoader title="Edit episode" id={id} findRecord={findEpisodeDetail}>
+    <RecordLoader
+      title="Edit episode"
+      id={id}
+      findRecord={findEpisodeDetail}
+      icon="log"
+      missingTitle="This episode isn’t here"
+    >
       {({ episode }) => <EpisodeForm episode={episode} shouldFocusFear={focus === 'fear'} />}
     </RecordLoader>
   );

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { FearForm } from '@/components/episode/FearForm';
-import { RecordLoader } from '@/components/journal/RecordLoader';
+import { RecordLoader } from '@/components/ui/RecordLoader';
 import { useAppStore } from '@/hooks/useAppStore';
 
 export default function FearScreen(): ReactElement {
@@ -10,7 +10,13 @@ export default function FearScreen(): ReactElement {
   const findEpisodeDetail = useAppStore('episode', (state) => state.findEpisodeDetail);
 
   return (
-    <RecordLoader title="One question" id={id} findRecord={findEpisodeDetail}>
+    <RecordLoader
+      title="One question"
+      id={id}
+      findRecord={findEpisodeDetail}
+      icon="log"
+      missingTitle="This episode isn’t here"
+    >
       {() => <FearForm episodeId={id} />}
     </RecordLoader>
   );
