@@ -7,10 +7,9 @@ function buildCharacterPattern(character: string): string {
   if (equivalents !== undefined) {
     return `[${equivalents}]`;
   }
-  if (character.toLowerCase() !== character.toUpperCase()) {
-    return `[${character.toLowerCase()}${character.toUpperCase()}]`;
-  }
-  return GLOB_METACHARACTERS.includes(character) ? `[${character}]` : character;
+  const caseVariants = new Set([character, character.toLowerCase(), character.toUpperCase()]);
+  const isLiteral = caseVariants.size === 1 && !GLOB_METACHARACTERS.includes(character);
+  return isLiteral ? character : `[${[...caseVariants].join('')}]`;
 }
 
 /**
