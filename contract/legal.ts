@@ -118,7 +118,10 @@ const TERMS_OF_USE: LegalDocument = {
 };
 
 /** Each key is the path of the public page, and the route parameter in the app. */
-export const LEGAL_DOCUMENTS = { privacy: PRIVACY_POLICY, terms: TERMS_OF_USE };
+export const LEGAL_DOCUMENTS = new Map([
+  ['privacy', PRIVACY_POLICY],
+  ['terms', TERMS_OF_USE],
+]);
 
 export const ACCOUNT_DELETION_DOCUMENT: LegalDocument = {
   title: 'Delete your account',

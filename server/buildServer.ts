@@ -33,8 +33,12 @@ export function buildServer(dependencies: ServerDependencies): FastifyInstance {
   server.setNotFoundHandler(async () => {
     throw new HttpError('notFound', 'No route matches the method and path');
   });
-  server.addHook('onRequest', async (_request, reply) => {
+  server.addHook('onSend', async (_request, reply) => {
     reply.headers({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
+    // During shutdown, a connection that stayed open would delay the exit until its idle timeout.
+    if (!server.server.listening) {
+      reply.header('Connection', 'close');
+    }
   });
 
   server.register(fastifyRateLimit, {

@@ -76,15 +76,17 @@ export interface GoogleConfig {
   privateKey: string;
 }
 
-interface Config extends z.infer<typeof serverSchema> {
+type ServerVariables = z.infer<typeof serverSchema>;
+
+interface Config extends ServerVariables {
   apple: AppleConfig | null;
   google: GoogleConfig | null;
 }
 
-function parseVariables<Schema extends z.ZodObject>(
-  schema: Schema,
+function parseVariables<Variables>(
+  schema: z.ZodType<Variables>,
   environment: Environment,
-): z.infer<Schema> {
+): Variables {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const result = schema.safeParse(variables);
   if (!result.success) {

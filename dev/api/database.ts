@@ -36,9 +36,9 @@ export async function getDatabaseUrl(): Promise<string> {
 export async function createSchema(name: string): Promise<DatabaseSchema> {
   const databaseUrl = await getDatabaseUrl();
   await runStatement(databaseUrl, `CREATE SCHEMA IF NOT EXISTS ${name}`);
-  await runMigrations(databaseUrl, name);
   const url = new URL(databaseUrl);
   url.searchParams.set('options', `--search_path=${name}`);
+  await runMigrations(url.href);
   return { url: url.href, drop: () => runStatement(databaseUrl, `DROP SCHEMA ${name} CASCADE`) };
 }
 

@@ -45,7 +45,7 @@ export async function registerPageRoutes(
     return sendPage(reply, renderErrorPage(code, email));
   });
 
-  for (const [name, document] of Object.entries(LEGAL_DOCUMENTS)) {
+  for (const [name, document] of LEGAL_DOCUMENTS) {
     server.get(`/${name}`, async (_request, reply) =>
       sendPage(reply, renderDocumentPage(document)),
     );
