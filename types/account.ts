@@ -41,3 +41,12 @@ export interface TokenStorage {
   writeToken(token: string): Promise<void>;
   removeToken(): Promise<void>;
 }
+
+export interface Account {
+  email: string | null;
+}
+
+export interface CodeRequest {
+  email: string;
+  resendAtMs: number;
+}

@@ -1,4 +1,5 @@
-import { CODE_LENGTH } from '@/contract/api';
+import { SECOND_MS } from '@/constants/time';
+import { CODE_LENGTH, CODE_RESEND_INTERVAL_SECONDS } from '@/contract/api';
 import {
   buildEmptyEntitlement,
   hasSubscribedStatus,
@@ -36,6 +37,7 @@ export function createFakeApi(clock: Clock, faults: FaultStore): FakeApi {
     sessions: [],
   }));
   const { getState, setState } = state;
+  const resendTimesMs = new Map<string, number>();
   let issuedTokenCount = 0;
 
   function createSession(email: string): string {
@@ -71,7 +73,15 @@ export function createFakeApi(clock: Clock, faults: FaultStore): FakeApi {
   const api: ApiClient = {
     isConfigured: true,
     getEntitlement,
-    requestCode: async (email) => setCode(email, generateCode()),
+    async requestCode(email) {
+      const nowMs = clock.getNow().getTime();
+      const delayMs = (resendTimesMs.get(email) ?? nowMs) - nowMs;
+      if (delayMs > 0) {
+        throw new ApiError('rateLimited', Math.ceil(delayMs / SECOND_MS));
+      }
+      resendTimesMs.set(email, nowMs + CODE_RESEND_INTERVAL_SECONDS * SECOND_MS);
+      setCode(email, generateCode());
+    },
     async verifyCode(email, code) {
       if (getState().codesByEmail[email] !== code) {
         throw new ApiError('invalidCode');
