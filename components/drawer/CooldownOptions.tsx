@@ -11,7 +11,7 @@ import { useSnackbar } from '@/hooks/useSnackbar';
 
 export const COOLDOWN_PROMPT = {
   title: 'Park it for how long?',
-  subtitle: 'Until then you can read it or delete it, but not copy it.',
+  subtitle: 'While it’s parked you can read it or delete it, but you can’t copy it.',
 };
 
 interface CooldownOptionsProps {

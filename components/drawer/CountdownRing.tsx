@@ -22,7 +22,7 @@ export function CountdownRing({ timer, now }: CountdownRingProps): ReactElement 
 
   return (
     <View role="img" aria-label={formatRemainingTime(timer, now)}>
-      <ProgressRing ratio={getElapsedRatio(timer, now)} size={52} color={theme.tints.purple.text}>
+      <ProgressRing ratio={getElapsedRatio(timer, now)} size={52} color={theme.tints.purple.fill}>
         <AppText variant="caption" maxScale={1.1}>
           {formatCountdown(getRemainingMs(timer, now))}
         </AppText>

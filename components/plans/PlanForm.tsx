@@ -95,7 +95,7 @@ export function PlanForm({ title, plan, onSaved }: PlanFormProps): ReactElement 
         </>
       )}
       <AppText variant="small" isMuted>
-        Put what helps most at the top. SOS shows the first {SOS_PLAN_STEP_COUNT} steps.
+        SOS shows the first {SOS_PLAN_STEP_COUNT} steps, so put the ones that help most at the top.
       </AppText>
       <PlanStepList steps={steps} onChange={setSteps} />
       <DiscardSheet guard={guard} />

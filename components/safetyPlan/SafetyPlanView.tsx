@@ -22,7 +22,7 @@ const FILTER_OPTIONS = [
 
 const FILTER_CONTENT: Record<Filter, { hint: string; parts: readonly SafetyPlanPart[] }> = {
   all: {
-    hint: 'Start at the top. If one doesn’t help, go to the next.',
+    hint: 'If one step doesn’t help, go on to the next.',
     parts: SAFETY_PLAN_PARTS,
   },
   contacts: {

@@ -79,7 +79,7 @@ export function SlipForm({ slip, isNew = false }: SlipFormProps): ReactElement {
       {isEditable ? (
         <TextField
           label={SLIP_PREFIX}
-          placeholder="do the thing that feels off limits"
+          placeholder="take my time"
           multiline
           submitBehavior="blurAndSubmit"
           returnKeyType="done"

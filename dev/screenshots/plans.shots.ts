@@ -3,7 +3,7 @@ import { test } from './screenshotTest';
 test('plans with Plus', async ({ app, captureScreen }) => {
   await app.open('/plans', 'sample');
   await captureScreen('plans-list');
-  await app.press(/^Close the chat/);
+  await app.press(/Close the chat/);
   await captureScreen('plans-detail');
   await app.press('Edit steps');
   await app.press('Move step 3 up');
@@ -16,7 +16,7 @@ test('plans with Plus', async ({ app, captureScreen }) => {
   await captureScreen('plans-duplicate');
   await app.press('Save plan');
   await captureScreen('plans-list-duplicated');
-  await app.press(/^Close the chat/);
+  await app.press(/Close the chat/);
   await captureScreen('plans-detail-not-in-sos');
   await app.press('Delete');
   await captureScreen('plans-delete');
@@ -31,7 +31,7 @@ test('plans with Plus', async ({ app, captureScreen }) => {
 
 test('plans without a subscription', async ({ app, captureScreen }) => {
   await app.open('/plans', 'onboarded');
-  await app.press(/^Close the chat/);
+  await app.press(/Close the chat/);
   await captureScreen('plans-offer');
   await app.press('Delete');
   await app.press('Delete plan');

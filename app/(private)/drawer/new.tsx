@@ -16,10 +16,12 @@ import { TEXT_LIMITS } from '@/constants/limits';
 import { DRAFT_FORM, getDraftErrors, hasDraftText } from '@/domain/draftForm';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
+import { useTextStyle } from '@/hooks/useTextStyle';
 import { useUnsavedForm } from '@/hooks/useUnsavedForm';
 
 export default function NewDraftScreen(): ReactElement {
   const insets = useSafeAreaInsets();
+  const { lineHeight } = useTextStyle('body');
   const { generateId } = useServices();
   const parkDraft = useAppStore('drawer', (state) => state.parkDraft);
   const eraseValues = useAppStore('unsavedForm', (state) => state.eraseValues);
@@ -84,7 +86,7 @@ export default function NewDraftScreen(): ReactElement {
           isCounterAlwaysVisible
           error={hasSubmitted ? errors.body : null}
           containerStyle={styles.fill}
-          style={styles.bodyInput}
+          style={[styles.bodyInput, { lineHeight }]}
         />
         <View style={styles.actions}>
           <IconButton

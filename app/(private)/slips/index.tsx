@@ -39,7 +39,7 @@ export default function PermissionSlipsScreen(): ReactElement {
           <EmptyState
             icon="slips"
             title="You’re allowed"
-            message="Write yourself permission for something that feels hard to do, and count each time you use it."
+            message="To rest, to ask, to say no. Put it in writing, and count each time you use it."
           />
         }
         renderItem={(slip, index) => (
