@@ -9,8 +9,10 @@ import { useIsUnlocked } from './useIsUnlocked';
 interface UnsavedFormResult<Values> {
   values: Values;
   updateValues: (changes: Partial<Values>) => void;
-  /** Erases the stored copy. Call it after the real save, or when the user discards the input. */
+  /** Removes the stored copy after the real save. */
   eraseStoredValues: () => void;
+  /** Removes discarded input, also from the bytes of the database file. */
+  discardStoredValues: () => void;
 }
 
 /**
@@ -21,7 +23,10 @@ interface UnsavedFormResult<Values> {
 export function useUnsavedForm<Values extends object>(
   form: UnsavedForm<Values>,
 ): UnsavedFormResult<Values> {
-  const { readValues, writeValues, eraseValues } = useAppStore('unsavedForm', (state) => state);
+  const { readValues, writeValues, deleteValues, eraseValues } = useAppStore(
+    'unsavedForm',
+    (state) => state,
+  );
   const isUnlocked = useIsUnlocked();
   const [values, setValues] = useState(form.initialValues);
   const hasEditsRef = useRef(false);
@@ -46,6 +51,7 @@ export function useUnsavedForm<Values extends object>(
       setValues(nextValues);
       ignoreRejection(writeValues(form.id, nextValues));
     },
-    eraseStoredValues: () => ignoreRejection(eraseValues(form.id)),
+    eraseStoredValues: () => ignoreRejection(deleteValues(form.id)),
+    discardStoredValues: () => ignoreRejection(eraseValues(form.id)),
   };
 }

@@ -12,6 +12,7 @@ import type { StoreDependencies } from './dependencies';
 export interface UnsavedFormState {
   readValues: <Values>(form: UnsavedForm<Values>) => Promise<Values | null>;
   writeValues: (formId: string, values: unknown) => Promise<void>;
+  deleteValues: (formId: string) => Promise<void>;
   eraseValues: (formId: string) => Promise<void>;
 }
 
@@ -23,6 +24,7 @@ export function createUnsavedFormStore({
       database.read((connection) => findUnsavedForm(connection, id, schema)),
     writeValues: (formId, values) =>
       database.writeSilently((connection) => upsertUnsavedForm(connection, formId, values)),
+    deleteValues: (formId) => database.write((connection) => deleteUnsavedForm(connection, formId)),
     eraseValues: (formId) => database.erase((connection) => deleteUnsavedForm(connection, formId)),
   }));
 }

@@ -18,7 +18,7 @@ export interface Database {
   write<Result>(operation: SqlOperation<Result>): Promise<Result>;
   /** Like write, without notifying. For data that no list or total shows. */
   writeSilently<Result>(operation: SqlOperation<Result>): Promise<Result>;
-  /** Like write, and also removes deleted text from the write-ahead log. */
+  /** Like write, and then rewrites the file so that no deleted text remains in it. */
   erase<Result>(operation: SqlOperation<Result>): Promise<Result>;
   subscribe(listener: () => void): () => void;
   /** Abandons the connection, even when an operation hangs. The next operation opens a new one. */

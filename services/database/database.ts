@@ -67,7 +67,10 @@ export function createDatabase(openDatabase: () => Promise<SqlConnection>): Data
     writeSilently,
     async erase(operation) {
       const result = await write(operation);
-      await queue.enqueue((connection) => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)'));
+      // secure_delete misses the stale copies of a row that a page split leaves behind.
+      await queue.enqueue((connection) =>
+        connection.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'),
+      );
       return result;
     },
     subscribe(listener) {
