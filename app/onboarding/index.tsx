@@ -12,17 +12,22 @@ import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useIsLargeText } from '@/hooks/useTextStyle';
 import { useTheme } from '@/hooks/useTheme';
 
+const LARGE_TEXT_ART_HEIGHT_RATIO = 0.37;
+
 export default function WelcomeScreen(): ReactElement {
   const theme = useTheme();
   const { height } = useWindowDimensions();
   const isShortScreen = useIsShortScreen();
   const isLargeText = useIsLargeText();
-  const artHeightRatio = isShortScreen || isLargeText ? 0.44 : 0.57;
+  const artHeightRatio = isShortScreen ? 0.48 : 0.57;
 
   return (
     <Screen
       header={
-        <ArtHeader art={<SunriseArt />} height={height * artHeightRatio}>
+        <ArtHeader
+          art={<SunriseArt />}
+          height={height * (isLargeText ? LARGE_TEXT_ART_HEIGHT_RATIO : artHeightRatio)}
+        >
           <AppText variant="title" color={theme.onHeader} maxScale={1}>
             Leeward
           </AppText>

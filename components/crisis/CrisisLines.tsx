@@ -40,7 +40,7 @@ export function CrisisLines({ region, onChangeRegion }: CrisisLinesProps): React
       ) : (
         <>
           <View style={styles.regionRow}>
-            <AppText variant="small" isMuted style={styles.regionName}>
+            <AppText variant="small" isMuted maxScale={1.4} style={styles.regionName}>
               Showing {region.name}
             </AppText>
             <Button

@@ -13,6 +13,8 @@ import { useBackPress } from '@/hooks/useBackPress';
 import type { ExerciseControls } from '@/hooks/useExerciseControls';
 import { ThemeContext } from '@/hooks/useTheme';
 
+import { CrisisLineButton } from './CrisisLineButton';
+
 // The gradient ends above the footer, whose solid background is the gradient's last color.
 const GRADIENT_LOCATIONS = [0, 0.8] as const;
 
@@ -43,6 +45,12 @@ export function ExerciseScreen({
   const { isPaused, setIsPaused } = controls;
   useBackPress(onClose);
 
+  const crisisButton = progress ? (
+    <IconButton label="Crisis line" icon="call-outline" onPress={controls.openCrisisSheet} />
+  ) : (
+    <CrisisLineButton controls={controls} isCompact />
+  );
+
   const header = (
     <View style={[styles.header, { paddingTop: insets.top + SPACING.gap }]}>
       <IconButton label="Close" icon="close" onPress={onClose} />
@@ -54,7 +62,7 @@ export function ExerciseScreen({
           onPress={() => setIsPaused(!isPaused)}
         />
       ) : (
-        <IconButton label="Crisis line" icon="call-outline" onPress={controls.openCrisisSheet} />
+        crisisButton
       )}
     </View>
   );

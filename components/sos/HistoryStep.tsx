@@ -38,6 +38,7 @@ interface PassedEpisodeCardProps {
 }
 
 function PassedEpisodeCard({ episode }: PassedEpisodeCardProps): ReactElement {
+  const isShortScreen = useIsShortScreen();
   const day = formatRelativeDay(
     toWallClockDate(episode.startedAt, episode.utcOffsetMinutes),
     useNow(),
@@ -45,7 +46,11 @@ function PassedEpisodeCard({ episode }: PassedEpisodeCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.cardHeader}>
-        <AppText variant="heading" style={styles.cardTitle}>
+        <AppText
+          variant={isShortScreen ? 'smallStrong' : 'heading'}
+          maxScale={1.5}
+          style={styles.cardTitle}
+        >
           {day} · {CATEGORY_CONTENT[episode.category].label}
         </AppText>
         <Badge label="It passed" tint="green" />
@@ -91,7 +96,6 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: 0 },
   cardHeader: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.small,

@@ -1,6 +1,7 @@
 import { useAppSwitcherCover } from '@/hooks/useAppSwitcherCover';
 import { useBillingUpdates } from '@/hooks/useBillingUpdates';
 import { useNotificationTaps } from '@/hooks/useNotificationTaps';
+import { useOrphanedPhotoCleanup } from '@/hooks/useOrphanedPhotoCleanup';
 import { useQuickActions } from '@/hooks/useQuickActions';
 import { useTemporaryFileCleanup } from '@/hooks/useTemporaryFileCleanup';
 
@@ -11,5 +12,6 @@ export function BackgroundTasks(): null {
   useQuickActions();
   useBillingUpdates();
   useTemporaryFileCleanup();
+  useOrphanedPhotoCleanup();
   return null;
 }

@@ -5,6 +5,25 @@ import type { LeaveGuard } from '@/hooks/useLeaveGuard';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
+export const DISCARD_HEADING = {
+  title: 'Leave without saving?',
+  subtitle: 'Your changes aren’t saved yet.',
+};
+
+interface DiscardActionsProps {
+  onKeep: () => void;
+  onDiscard: () => void;
+}
+
+export function DiscardActions({ onKeep, onDiscard }: DiscardActionsProps): ReactElement {
+  return (
+    <>
+      <Button label="Keep editing" onPress={onKeep} />
+      <Button label="Discard changes" variant="secondary" onPress={onDiscard} />
+    </>
+  );
+}
+
 interface DiscardSheetProps {
   guard: LeaveGuard;
 }
@@ -14,13 +33,8 @@ export function DiscardSheet({ guard }: DiscardSheetProps): ReactElement | null 
     return null;
   }
   return (
-    <Sheet
-      title="Leave without saving?"
-      subtitle="Your changes aren’t saved yet."
-      onClose={guard.cancelLeave}
-    >
-      <Button label="Keep editing" onPress={guard.cancelLeave} />
-      <Button label="Discard changes" variant="secondary" onPress={guard.confirmLeave} />
+    <Sheet {...DISCARD_HEADING} onClose={guard.cancelLeave}>
+      <DiscardActions onKeep={guard.cancelLeave} onDiscard={guard.confirmLeave} />
     </Sheet>
   );
 }
