@@ -11,7 +11,7 @@ test('check-in on Home', async ({ app, page, captureScreen }) => {
   await page.evaluate(() => window.leewardFakes.faults.setState({ database: 'ok' }));
   await app.press('Good', 'radio');
   await captureScreen('check-in-saved');
-  await scrollToText(page, /^This week:/);
+  await scrollToText(page, /days checked in$/);
   await captureScreen('check-in-streak');
   await app.press(/^Today feels good/);
   await app.typeText(NOTE_LABEL, 'Walked before opening my inbox.');
@@ -24,6 +24,7 @@ test('check-in on Home', async ({ app, page, captureScreen }) => {
 
 test('check-in calendar', async ({ app, page, captureScreen }) => {
   await app.open('/journal?section=checkIns', 'sample');
+  await page.getByText('5 check-ins').waitFor();
   await captureScreen('check-in-calendar');
   await app.press('Previous month');
   await scrollToText(page, 'December 2026');
@@ -38,6 +39,7 @@ test('check-in calendar', async ({ app, page, captureScreen }) => {
 
 test('check-in calendar without entries', async ({ app, page, captureScreen }) => {
   await app.open('/journal?section=checkIns', 'onboarded');
+  await page.getByText('Nothing in this month').waitFor();
   await captureScreen('check-in-calendar-empty');
   await page.evaluate(() => window.leewardFakes.faults.setState({ database: 'failing' }));
   await app.press('Previous month');

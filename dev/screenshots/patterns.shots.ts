@@ -13,6 +13,7 @@ async function recordEpisode(app: PreviewApp): Promise<void> {
 
 test('Patterns with two months of entries', async ({ app, page, captureScreen }) => {
   await app.open('/patterns', 'sample');
+  await app.getControl('Who or where', 'radio').waitFor();
   await captureScreen('patterns');
   await app.press('Who or where', 'radio');
   await captureScreen('patterns-who-or-where');
@@ -39,6 +40,7 @@ test('Patterns with two months of entries', async ({ app, page, captureScreen })
 
 test('Patterns without a subscription', async ({ app, captureScreen }) => {
   await app.open('/patterns', 'onboarded');
+  await app.getControl('Log an episode').waitFor();
   await captureScreen('patterns-empty');
   await recordEpisode(app);
   await recordEpisode(app);

@@ -3,6 +3,7 @@ import { scrollToText } from './scrollToText';
 
 test('summary with entries', async ({ app, page, captureScreen }) => {
   await app.open('/summary', 'sample');
+  await app.getControl('Share as a text file').waitFor();
   await captureScreen('summary');
   await scrollToText(page, 'Time of day');
   await captureScreen('summary-counts');

@@ -66,12 +66,15 @@ export function countEpisodesByHour(
   range?: DateRange,
 ): Promise<HourCount[]> {
   const { condition, parameters } = buildRangeFilter('startedAt', range);
+  // Counts hours since 0001-01-07, a Sunday. strftime is several times slower.
   return connection.getAllAsync<HourCount>(
-    `SELECT
-       CAST(strftime('%w', startedAt, utcOffsetMinutes || ' minutes') AS INTEGER) AS weekday,
-       CAST(strftime('%H', startedAt, utcOffsetMinutes || ' minutes') AS INTEGER) AS hour,
-       count(*) AS count
-     FROM episodes WHERE ${condition} GROUP BY weekday, hour`,
+    `SELECT hourOfWeek / 24 AS weekday, hourOfWeek % 24 AS hour, count FROM (
+       SELECT
+         (unixepoch(startedAt) + utcOffsetMinutes * 60 - unixepoch('0001-01-07')) / 3600 % (7 * 24)
+           AS hourOfWeek,
+         count(*) AS count
+       FROM episodes WHERE ${condition} GROUP BY hourOfWeek
+     )`,
     parameters,
   );
 }

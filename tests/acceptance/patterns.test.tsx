@@ -3,8 +3,8 @@ import { screen } from 'expo-router/testing-library';
 import { DAY_MS } from '@/constants/time';
 
 import { advanceClock, pressAnswer, pressControl, renderApp } from '../support/app';
+import { fillQuickLog } from '../support/journal';
 import { buildEpisodes, renderPatterns } from '../support/patterns';
-import { completeSos } from '../support/sos';
 
 const HEATMAP_NAME = /^Episodes by time of day/;
 
@@ -23,13 +23,14 @@ it('check 5: locks the fingerprint at 2 episodes', async () => {
 });
 
 it('check 5: shows the fingerprint chart after a third episode', async () => {
-  await renderPatterns({ episodes: buildEpisodes(2, { category: 'message_unanswered' }) });
+  await renderPatterns({ episodes: buildEpisodes(2, { category: 'the_wait' }) });
 
-  await pressControl('SOS');
-  await completeSos();
+  await pressControl('Log an episode');
+  await fillQuickLog();
+  await pressControl('Save');
   await pressAnswer('Done');
 
-  expect(screen.getByRole('img', { name: 'No reply: 3' })).toBeOnTheScreen();
+  expect(screen.getByRole('img', { name: 'The wait: 3' })).toBeOnTheScreen();
 });
 
 it('check 6: locks the time pattern at 4 episodes', async () => {
