@@ -21,8 +21,8 @@ it.each([
 });
 
 it.each([
-  ['Parked 9:34 AM · 20 min', new Date(2027, 0, 8, 9, 34), 20 * MINUTE_MS],
-  ['Parked yesterday · 24 h', new Date(2027, 0, 7, 22, 41), DAY_MS],
+  ['Parked 9:34 AM · 20\u00A0min', new Date(2027, 0, 8, 9, 34), 20 * MINUTE_MS],
+  ['Parked yesterday · 24\u00A0h', new Date(2027, 0, 7, 22, 41), DAY_MS],
   ['Parked yesterday, 4:12 PM', new Date(2027, 0, 7, 16, 12), HOUR_MS],
   ['Parked Monday, 4:12 PM', new Date(2027, 0, 4, 16, 12), HOUR_MS],
 ])('formats "%s"', (expectedText, parkedDate, cooldownMs) => {

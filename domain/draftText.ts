@@ -15,10 +15,11 @@ export function formatRecipient({ label }: Pick<Draft, 'label'>): string {
   return label === null ? 'A message' : `To ${label.replace(TYPED_PREFIX_PATTERN, '')}`;
 }
 
+/** Uses a no-break space, so that the unit never wraps alone. */
 function formatCooldown(cooldownMs: number): string {
   return cooldownMs < HOUR_MS
-    ? `${Math.round(cooldownMs / MINUTE_MS)} min`
-    : `${Math.round(cooldownMs / HOUR_MS)} h`;
+    ? `${Math.round(cooldownMs / MINUTE_MS)}\u00A0min`
+    : `${Math.round(cooldownMs / HOUR_MS)}\u00A0h`;
 }
 
 function formatMidSentenceDay(date: Date, now: Date): string {

@@ -22,7 +22,7 @@ export interface DrawerState {
   drafts: Resource<PagedList<Draft>>;
   loadDrafts: () => Promise<void>;
   loadNextPage: () => Promise<void>;
-  /** Also erases the unsaved copy of values, in the same transaction. */
+  /** Also deletes the unsaved copy of values, in the same transaction. */
   parkDraft: (id: string, values: DraftValues, cooldownMs: number) => Promise<void>;
   restartTimer: (id: string, cooldownMs: number) => Promise<void>;
   /** Copies the body to the clipboard and releases draft. Rejects while its timer is running. */
@@ -50,7 +50,7 @@ export function createDrawerStore({
       parkDraft(id, { label, body }, cooldownMs) {
         const timer = createDraftTimer(cooldownMs, clock.getNow());
         const draft = { id, label: trimToNull(label), body, createdAt: timer.parkedAt, ...timer };
-        return database.erase(async (connection) => {
+        return database.write(async (connection) => {
           await upsertDraft(connection, draft);
           await deleteUnsavedForm(connection, DRAFT_FORM.id);
         });

@@ -38,9 +38,8 @@ export function createPlanStore({
       (plans) => set({ plans }),
     ),
     findPlanDetail: (id) => database.read((connection) => findPlanDetail(connection, id)),
-    // A save can remove steps, which deletes user text.
     savePlan: (plan) =>
-      database.erase((connection) => upsertSosPlan(connection, plan, clock.getNow())),
+      database.write((connection) => upsertSosPlan(connection, plan, clock.getNow())),
     deletePlan: (id) => database.erase((connection) => deleteRow(connection, 'plans', id)),
     restoreStarters: () =>
       database.write((connection) => restoreStarterPlans(connection, generateId)),

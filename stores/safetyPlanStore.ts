@@ -12,14 +12,14 @@ import { createResourceLoader, LOADING } from './resource';
 export interface SafetyPlanState {
   items: Resource<SafetyPlanItem[]>;
   loadItems: () => Promise<void>;
-  /** Also erases the unsaved copy of entries, in the same transaction. */
+  /** Also deletes the unsaved copy of entries, in the same transaction. */
   savePart: (part: SafetyPlanPart, entries: SafetyPlanEntry[]) => Promise<void>;
 }
 
 export function createSafetyPlanStore({
   database,
 }: Pick<FeatureDependencies, 'database'>): StoreApi<SafetyPlanState> {
-  return createStore<SafetyPlanState>()((set) => ({
+  return createStore<SafetyPlanState>()((set, get) => ({
     items: LOADING,
     loadItems: createResourceLoader(
       () => database.read(listSafetyPlanItems),
@@ -27,9 +27,17 @@ export function createSafetyPlanStore({
     ),
 
     async savePart(part, entries) {
+      const { items } = get();
+      const partItems = buildPartItems(part, entries);
+      const keptIds = partItems.map(({ id }) => id);
+      const hasDeletedItem =
+        items.status === 'ready' &&
+        items.data.some((item) => item.part === part && !keptIds.includes(item.id));
+      const runTransaction = hasDeletedItem ? database.erase : database.write;
+
       // The next form starts from items, so they are read with the write and cannot be outdated.
-      const data = await database.erase(async (connection) => {
-        await replacePartItems(connection, part, buildPartItems(part, entries));
+      const data = await runTransaction(async (connection) => {
+        await replacePartItems(connection, part, partItems);
         await deleteUnsavedForm(connection, getPartFormId(part));
         return listSafetyPlanItems(connection);
       });

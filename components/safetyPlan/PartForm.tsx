@@ -42,7 +42,7 @@ export function PartForm({
   const { generateId } = useServices();
   const savePart = useAppStore('safetyPlan', (state) => state.savePart);
   const [form] = useState(() => createPartForm(part, items, generateId()));
-  const { values, updateValues, eraseStoredValues } = useUnsavedForm(form);
+  const { values, updateValues, discardStoredValues } = useUnsavedForm(form);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isValid = values.entries.every(isEntryValid);
   const guard = useLeaveGuard(hasEntryChanges(values.entries, form.initialValues.entries));
@@ -58,13 +58,13 @@ export function PartForm({
   });
 
   function handleDiscard(): void {
-    eraseStoredValues();
+    discardStoredValues();
     guard.confirmLeave();
   }
 
   return (
     <Screen
-      header={<Header title="My safety plan" leading="close" />}
+      header={<Header title="Safety plan" leading="close" />}
       footer={
         <>
           {hasSubmitted && !isValid ? (

@@ -24,7 +24,7 @@ export function SafetyPlanLoader({ children }: SafetyPlanLoaderProps): ReactElem
     return children(items.data);
   }
   return (
-    <Screen header={<Header title="My safety plan" />} footer={<TalkToSomeoneButton />}>
+    <Screen header={<Header title="Safety plan" />} footer={<TalkToSomeoneButton />}>
       <ResourceView resource={items} onRetry={loadItems}>
         {() => null}
       </ResourceView>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useLastReadyResource } from '@/hooks/useLastReadyResource';
 import { useRecord } from '@/hooks/useRecord';
+import { useRetainedRecords } from '@/hooks/useRetainedRecords';
 import type { FeatureIconName } from '@/types/icons';
 import { goBack } from '@/utils/navigation';
 
@@ -31,7 +32,7 @@ export function RecordLoader<Data>({
   missingTitle,
   children,
 }: RecordLoaderProps<Data>): ReactElement {
-  const { resource, reload } = useRecord(findRecord, id);
+  const { resource, reload } = useRecord(useRetainedRecords(findRecord), id);
   const record = useLastReadyResource(resource);
 
   if (record.status === 'ready' && record.data !== null) {

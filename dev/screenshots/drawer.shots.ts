@@ -25,7 +25,7 @@ test('first draft', async ({ app, page, captureScreen }) => {
   await app.typeText('Your message', `${MESSAGE} `.repeat(66));
   await captureScreen('drawer-compose-too-long');
   await app.typeText('Your message', MESSAGE);
-  await app.typeText(/^Who it’s for/, 'Sam');
+  await app.typeText('To (optional)', 'Sam');
   await captureScreen('drawer-compose');
   await app.press('Back');
   await captureScreen('drawer-unparked');

@@ -3,7 +3,8 @@ import { screen, within } from 'expo-router/testing-library';
 import { MINUTE_MS, SECOND_MS } from '@/constants/time';
 
 import { advanceClock, advanceTimers, pressControl, relaunchApp, renderApp } from '../support/app';
-import { DRAFT_BODY, parkDraft, readDatabaseFileText } from '../support/drawer';
+import { readDatabaseFileText } from '../support/databaseFile';
+import { DRAFT_BODY, parkDraft } from '../support/drawer';
 import { setTimeZone } from '../support/timeZone';
 
 async function renderParkedDraft() {

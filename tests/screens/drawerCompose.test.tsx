@@ -3,7 +3,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { HOUR_MS, MINUTE_MS } from '@/constants/time';
 
 import { pressControl, relaunchApp, renderApp, runAndFlush, typeText } from '../support/app';
-import { DRAFT_BODY, parkDraft, readDatabaseFileText } from '../support/drawer';
+import { readDatabaseFileText } from '../support/databaseFile';
+import { DRAFT_BODY, parkDraft } from '../support/drawer';
 
 async function composeDraft(body = DRAFT_BODY) {
   const environment = await renderApp('onboarded', '/drawer');

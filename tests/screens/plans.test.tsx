@@ -213,6 +213,30 @@ describe.each(['onboarded', 'expired'])('in the %s scenario', (scenario) => {
   });
 });
 
+describe('a plan that is deleted while its screen is open', () => {
+  function deleteStarterRow({ sqlite }) {
+    sqlite.selectRows('DELETE FROM plans WHERE id = ?', [STARTER.id]);
+  }
+
+  it('stays in view until the screen closes', async () => {
+    const environment = await openStarter();
+
+    deleteStarterRow(environment);
+    await advanceClock(environment, MINUTE_MS);
+
+    expect(screen.getByRole('heading', { name: 'Their tone' })).toBeOnTheScreen();
+  });
+
+  it('is reported as missing on return from another screen', async () => {
+    const environment = await editStarter();
+
+    deleteStarterRow(environment);
+    await pressControl('Close');
+
+    expect(screen.getByRole('heading', { name: 'This plan isn’t here' })).toBeOnTheScreen();
+  });
+});
+
 it('reports an id that does not exist', async () => {
   await renderApp('trial', '/plans/unknown');
 

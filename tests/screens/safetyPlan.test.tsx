@@ -10,6 +10,7 @@ import {
   runAndFlush,
   typeText,
 } from '../support/app';
+import { readDatabaseFileText } from '../support/databaseFile';
 
 const CONTACTS_ROUTE = '/safety-plan/personal_contacts';
 
@@ -111,6 +112,15 @@ describe('editing a part', () => {
     ]);
   });
 
+  it('removes a deleted entry from the database file', async () => {
+    const environment = await renderApp('sample', '/safety-plan/warning_signs');
+
+    await pressControl('Remove sign 1');
+    await pressControl('Save');
+
+    expect(readDatabaseFileText(environment)).not.toContain('I stop answering everyone');
+  });
+
   it.each([
     ['Maya', '555-0142 or 555-0143', 'That looks like two numbers. Give each one its own entry.'],
     [' ', '555-0142', 'Add a name to go with this number.'],
@@ -170,7 +180,7 @@ describe('the reading view', () => {
     await pressControl('Who to call', 'radio');
 
     expect(screen.getAllByRole('heading').map((heading) => heading.props.children)).toEqual([
-      'My safety plan',
+      'Safety plan',
       'People I can ask for help',
       'Professionals I can contact',
     ]);

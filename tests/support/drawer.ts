@@ -1,5 +1,4 @@
 import { pressControl, typeText } from './app';
-import type { TestEnvironment } from './testEnvironment';
 
 export const DRAFT_BODY = 'Why did you ignore me in the meeting';
 
@@ -10,13 +9,9 @@ export async function parkDraft({
   cooldown = '20 minutes',
 } = {}) {
   await pressControl('Write it out');
-  await typeText('Who it’s for (optional)', label);
+  await typeText('To (optional)', label);
   await typeText('Your message', body);
   await pressControl('Park it');
   await pressControl(cooldown);
 }
 
-/** Resets the connection's pragmas, so call it after the last write. */
-export function readDatabaseFileText({ sqlite }: TestEnvironment) {
-  return Buffer.from(sqlite.exportBytes()).toString('latin1');
-}

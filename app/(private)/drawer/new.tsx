@@ -30,6 +30,7 @@ export default function NewDraftScreen(): ReactElement {
   const [openSheet, setOpenSheet] = useState<'cooldown' | 'discard' | null>(null);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const errors = getDraftErrors(values);
+  const bodyError = hasSubmitted ? errors.body : null;
 
   function handleSubmit(): void {
     setHasSubmitted(true);
@@ -64,8 +65,8 @@ export default function NewDraftScreen(): ReactElement {
       <Header title="Write it out" />
       <View style={[styles.form, { paddingBottom: insets.bottom + SPACING.gap }]}>
         <TextField
-          label="Who it’s for (optional)"
-          placeholder="Who it’s for (optional)"
+          label="To (optional)"
+          placeholder="To (optional)"
           icon="person-outline"
           isLabelHidden
           autoCapitalize="none"
@@ -82,9 +83,10 @@ export default function NewDraftScreen(): ReactElement {
           autoFocus
           value={values.body}
           onChangeText={(body) => updateValues({ body })}
-          limit={TEXT_LIMITS.draft}
+          // The error replaces the counter, which leaves the text more room above the keyboard.
+          limit={bodyError === null ? TEXT_LIMITS.draft : undefined}
           isCounterAlwaysVisible
-          error={hasSubmitted ? errors.body : null}
+          error={bodyError}
           containerStyle={styles.fill}
           style={[styles.bodyInput, { lineHeight }]}
         />

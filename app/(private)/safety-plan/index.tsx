@@ -13,7 +13,7 @@ export default function SafetyPlanScreen(): ReactElement {
   return (
     <SafetyPlanLoader>
       {(items) => (
-        <Screen header={<Header title="My safety plan" />} footer={<TalkToSomeoneButton />}>
+        <Screen header={<Header title="Safety plan" />} footer={<TalkToSomeoneButton />}>
           {items.length > 0 ? (
             <SafetyPlanView items={items} />
           ) : (
