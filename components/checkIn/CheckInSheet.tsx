@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { DeleteActions } from '@/components/ui/DeleteSheet';
+import { DISCARD_HEADING, DiscardActions } from '@/components/ui/DiscardSheet';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
@@ -34,7 +35,7 @@ export function CheckInSheet({ checkIn, onClose }: CheckInSheetProps): ReactElem
   const hasChanges = mood !== checkIn.mood || note !== checkIn.note;
   const headings = {
     edit: { title: formatRelativeDay(parseISO(checkIn.date), now) },
-    discard: { title: 'Leave without saving?', subtitle: 'Your changes aren’t saved yet.' },
+    discard: DISCARD_HEADING,
     delete: {
       title: 'Delete this check-in?',
       subtitle: 'Its mood and line are erased from this phone. Your other days stay.',
@@ -93,10 +94,7 @@ export function CheckInSheet({ checkIn, onClose }: CheckInSheetProps): ReactElem
         </>
       ) : null}
       {step === 'discard' ? (
-        <>
-          <Button label="Keep editing" onPress={handleClose} />
-          <Button label="Discard changes" variant="secondary" onPress={onClose} />
-        </>
+        <DiscardActions onKeep={handleClose} onDiscard={onClose} />
       ) : null}
       {step === 'delete' ? (
         <DeleteActions
