@@ -71,5 +71,6 @@ const styles = StyleSheet.create({
   },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
   inputContainer: { ...StyleSheet.absoluteFill, opacity: 0.015 },
-  input: { color: 'transparent' },
+  // The text takes almost no width, so a tap on any box puts the caret after the last digit.
+  input: { color: 'transparent', fontSize: 1, paddingHorizontal: 0 },
 });

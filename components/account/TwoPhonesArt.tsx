@@ -39,7 +39,7 @@ export function TwoPhonesArt(): ReactElement {
       <Rect width={350} height={150} rx={16} fill={blue.background} />
       <Circle cx={175} cy={88} r={50} fill={blue.fill} opacity={0.6} />
       <Path d="M0 104q44-10 87.5 0t87.5 0t87.5 0t87.5 0v30H0z" fill="#7FAEE0" />
-      <Sailboat transform="translate(174 102) scale(0.8)" />
+      <Sailboat transform="translate(174 99) scale(0.8)" />
       <Path
         d="M0 124q44 10 87.5 0t87.5 0t87.5 0t87.5 0v10q0 16-16 16H16q-16 0-16-16z"
         fill="#3E73B0"

@@ -58,6 +58,7 @@ test('sign-in', async ({ app, page, captureScreen }) => {
   await app.press('Sign out');
   await captureScreen('account-signed-out');
   await signIn(app, page, LONG_EMAIL);
+  await page.getByText('Signed out').waitFor({ state: 'hidden' });
   await captureScreen('account-conflict');
 });
 

@@ -205,6 +205,16 @@ describe('a session', () => {
     expect(screen.getByText('Leeward Plus is linked')).toBeVisible();
   });
 
+  it('links a purchase made on another screen', async () => {
+    const { fakes } = await renderSignedIn();
+    await pressControl(/^No plan is linked/);
+    fakes.billing.startTrial();
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Leeward Plus is linked')).toBeVisible();
+  });
+
   it('restores a plan from another phone', async () => {
     expect(getCachedStatus(await renderWithAccountPlan())).toBe('active');
   });

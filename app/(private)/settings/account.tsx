@@ -7,11 +7,19 @@ import { ResourceView } from '@/components/ui/ResourceView';
 import { Screen } from '@/components/ui/Screen';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useReload } from '@/hooks/useReload';
+import { useIsScreenVisible } from '@/hooks/useScreenVisibility';
 
 export default function AccountScreen(): ReactElement {
   const { account, loadAccount, syncLinkedPlan } = useAppStore('account', (state) => state);
+  const isVisible = useIsScreenVisible();
+
   useReload(loadAccount);
-  useEffect(() => void syncLinkedPlan(), [syncLinkedPlan]);
+  // On focus only: useReload would also call the server each minute.
+  useEffect(() => {
+    if (isVisible) {
+      void syncLinkedPlan();
+    }
+  }, [isVisible, syncLinkedPlan]);
 
   if (account.status === 'ready' && account.data === null) {
     return <SignInFlow />;
