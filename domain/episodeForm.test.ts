@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildEpisode } from '@/dev/scenarios/builders';
 import { setTimeZone } from '@/tests/support/timeZone';

@@ -63,20 +63,22 @@ export function createEpisodeStore({
   generateId,
 }: Dependencies): StoreApi<EpisodeState> {
   return createStore<EpisodeState>()((set, get) => {
+    // The total is published with the rows, so that the header and the list never disagree.
+    let episodeCount = 0;
     const { reload, loadNextPage } = createPagedLoader<LabeledEpisode>({
       fetchPage: (request) =>
         database.read(async (connection) => {
-          set({ episodeCount: await countRows(connection, 'episodes') });
+          episodeCount = await countRows(connection, 'episodes');
           return listEpisodes(connection, request, get().searchQuery);
         }),
       getResource: () => get().episodes,
-      setResource: (episodes) => set({ episodes }),
+      setResource: (episodes) => set({ episodes, episodeCount }),
     });
 
     return {
       episodes: LOADING,
       searchQuery: '',
-      episodeCount: 0,
+      episodeCount,
       customTriggers: LOADING,
       unsavedFearEpisodeId: LOADING,
       loadEpisodes: reload,

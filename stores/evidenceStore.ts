@@ -31,19 +31,21 @@ export interface EvidenceState {
 
 export function createEvidenceStore({ clock, database }: Dependencies): StoreApi<EvidenceState> {
   return createStore<EvidenceState>()((set, get) => {
+    // The counts are published with the rows, so that the card and the list never disagree.
+    let outcomeCounts: OutcomeCounts = { happened: 0, partly: 0, didnt: 0 };
     const { reload, loadNextPage } = createPagedLoader<FollowUp>({
       fetchPage: (request) =>
         database.read(async (connection) => {
-          set({ outcomeCounts: await countOutcomes(connection) });
+          outcomeCounts = await countOutcomes(connection);
           return listFollowUps(connection, request);
         }),
       getResource: () => get().followUps,
-      setResource: (followUps) => set({ followUps }),
+      setResource: (followUps) => set({ followUps, outcomeCounts }),
     });
 
     return {
       followUps: LOADING,
-      outcomeCounts: { happened: 0, partly: 0, didnt: 0 },
+      outcomeCounts,
       loadEvidence: reload,
       loadNextPage,
 

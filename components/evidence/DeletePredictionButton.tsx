@@ -36,7 +36,7 @@ export function DeletePredictionButton({
       {isConfirming ? (
         <DeleteSheet
           title="Delete this prediction?"
-          message="It leaves your evidence and Fear Accuracy. This can’t be undone."
+          message="It won’t count toward Fear Accuracy. This can’t be undone."
           confirmLabel="Delete"
           onConfirm={handleConfirm}
           onClose={() => setIsConfirming(false)}

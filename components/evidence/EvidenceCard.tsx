@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/layout';
 import { OUTCOME_CONTENT } from '@/content/outcomes';
+import { isFollowUpDue } from '@/domain/followUp';
 import { formatWaitingStatus, getFearDate } from '@/domain/followUpText';
 import type { FollowUp } from '@/types/followUp';
 import { formatMonthDay } from '@/utils/dates';
@@ -51,7 +52,7 @@ export function EvidenceCard({
       <Divider />
       <View style={styles.statusRow}>
         {outcome === null ? (
-          <Badge label={formatWaitingStatus(followUp, now)} icon="time-outline" />
+          <Badge label={formatWaitingStatus(followUp, now)} icon="time-outline" tint={isFollowUpDue(followUp, now) ? 'blue' : undefined} />
         ) : (
           <Badge label={OUTCOME_CONTENT[outcome].badgeLabel} tint={OUTCOME_CONTENT[outcome].tint} />
         )}

@@ -9,6 +9,7 @@ import { FloatingButton } from '@/components/ui/FloatingButton';
 import { PagedListView } from '@/components/ui/PagedListView';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SPACING } from '@/constants/layout';
+import { countAnswers } from '@/domain/fearAccuracy';
 import { useAccess } from '@/hooks/useAccess';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useNow } from '@/hooks/useNow';
@@ -57,13 +58,13 @@ export function EvidenceSection(): ReactElement {
       <PagedListView
         list={followUps}
         renderItem={renderFollowUp}
-        header={hasItems ? <FearAccuracyCard outcomeCounts={outcomeCounts} /> : null}
+        header={hasItems && countAnswers(outcomeCounts) > 0 ? <FearAccuracyCard outcomeCounts={outcomeCounts} /> : null}
         footer={hasItems && !canCreate ? <PredictionOffer /> : null}
         emptyState={
           <EmptyState
             icon="evidence"
             title="Fears, next to the facts"
-            message="Name a fear after an episode. Two days later we ask what happened, and the answer lands here."
+            message="Name a fear after an episode. Two days later, we ask what actually happened."
             action={
               canCreate ? (
                 <Button label="Add a prediction" icon="add" onPress={openNewPrediction} />

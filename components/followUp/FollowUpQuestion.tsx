@@ -19,6 +19,7 @@ import {
 } from '@/domain/followUpText';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useNow } from '@/hooks/useNow';
 import { useSnackbar } from '@/hooks/useSnackbar';
@@ -36,6 +37,7 @@ export function FollowUpQuestion({ followUp, onAnswered }: FollowUpQuestionProps
   const answerFollowUp = useAppStore('followUp', (state) => state.answerFollowUp);
   const postponeFollowUp = useAppStore('followUp', (state) => state.postponeFollowUp);
   const showSnackbar = useSnackbar();
+  const isShortScreen = useIsShortScreen();
   const now = useNow();
   const storedValues = { outcome: followUp.outcome, outcomeNote: followUp.outcomeNote ?? '' };
   const [values, setValues] = useState(storedValues);
@@ -57,19 +59,8 @@ export function FollowUpQuestion({ followUp, onAnswered }: FollowUpQuestionProps
     goBack();
   });
 
-  return (
-    <Screen
-      header={<Header title={formatFollowUpTitle(followUp, now)} leading="close" />}
-      footer={
-        <>
-          {save.hasFailed || postponement.hasFailed ? <ErrorNotice /> : null}
-          <Button
-            label={followUp.outcome === null ? 'Add to my evidence' : 'Update my evidence'}
-            onPress={save.run}
-            isDisabled={outcome === null || !isWithinLimit(outcomeNote, TEXT_LIMITS.note)}
-            isLoading={save.isPending}
-          />
-          {canPostpone ? (
+  // On a short screen these scroll with the content, so that all three answers stay visible.
+  const postponeButtons = canPostpone ? (
             <ButtonRow>
               <Button
                 label="Don’t know yet"
@@ -84,7 +75,21 @@ export function FollowUpQuestion({ followUp, onAnswered }: FollowUpQuestionProps
                 onPress={() => postponement.run('dismiss')}
               />
             </ButtonRow>
-          ) : null}
+          ) : null;
+
+  return (
+    <Screen
+      header={<Header title={formatFollowUpTitle(followUp, now)} leading="close" />}
+      footer={
+        <>
+          {save.hasFailed || postponement.hasFailed ? <ErrorNotice /> : null}
+          <Button
+            label={followUp.outcome === null ? 'Add to my evidence' : 'Update my evidence'}
+            onPress={save.run}
+            isDisabled={outcome === null || !isWithinLimit(outcomeNote, TEXT_LIMITS.note)}
+            isLoading={save.isPending}
+          />
+          {isShortScreen ? null : postponeButtons}
         </>
       }
     >
@@ -93,10 +98,11 @@ export function FollowUpQuestion({ followUp, onAnswered }: FollowUpQuestionProps
         text={quoteText(followUp.prediction)}
         tint="purple"
       />
-      <AppText variant="title" role="heading">
+      <AppText variant={isShortScreen ? 'heading' : 'title'} role="heading">
         What actually happened?
       </AppText>
       <OutcomeFields values={values} onChange={(changes) => setValues({ ...values, ...changes })} />
+{isShortScreen ? postponeButtons : null}
       <DiscardSheet guard={guard} />
     </Screen>
   );

@@ -40,7 +40,7 @@ export function FollowUpResult({ outcome, outcomeCounts, plan }: AnswerResult): 
 
   return (
     <Screen
-      header={<Header title="Answer saved" leading="close" />}
+      header={<Header title="Saved" leading="close" />}
       footer={<Button label="Done" onPress={handleDone} />}
     >
       <FadeIn style={styles.summary}>
@@ -63,7 +63,7 @@ export function FollowUpResult({ outcome, outcomeCounts, plan }: AnswerResult): 
           <ListCard>
             <ListRow
               title="Radical acceptance"
-              subtitle="For what can’t be changed right now"
+              subtitle="For what can’t be undone"
               leading={<IconTile icon="leaf-outline" tint="green" />}
               onPress={() => router.navigate('/skill/radical-acceptance')}
             />

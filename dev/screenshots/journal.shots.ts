@@ -11,7 +11,7 @@ function setDatabaseMode(page: Page, mode: (typeof STORAGE_MODES)[number]): Prom
   return page.evaluate((database) => window.leewardFakes.faults.setState({ database }), mode);
 }
 
-test('Quick Log', async ({ app, page, captureScreen }) => {
+test('Quick Log', async ({ app, page, fontScale, captureScreen }) => {
   await app.open('/journal?section=evidence', 'onboarded');
   await captureScreen('evidence-empty-free');
   await app.press('Episodes', 'radio');
@@ -43,7 +43,7 @@ test('Quick Log', async ({ app, page, captureScreen }) => {
   await app.typeText(FEAR_QUESTION, LONG_TEXT);
   await app.press('Close');
   await captureScreen('log-fear-discard');
-  await page.goto('/');
+  await page.goto(`/?fontScale=${fontScale}`);
   await app.getControl(/^Pick up where you left off/).scrollIntoViewIfNeeded();
   await captureScreen('log-unsaved-fear-card');
   await app.press(/^Pick up where you left off/);
@@ -85,7 +85,7 @@ test('episodes', async ({ app, page, captureScreen }) => {
   await captureScreen('evidence-loading');
 });
 
-test('a delete that locks a Patterns card', async ({ app, page, captureScreen }) => {
+test('a delete that locks a Patterns card', async ({ app, page, fontScale, captureScreen }) => {
   await app.open('/journal?section=evidence', 'trial');
   await captureScreen('evidence-empty');
   await app.press('Episodes', 'radio');
@@ -101,8 +101,9 @@ test('a delete that locks a Patterns card', async ({ app, page, captureScreen })
   await captureScreen('episode-delete-relock');
   const episodeUrl = page.url();
   await app.press('Delete');
+  await page.getByText('2 episodes').waitFor();
   await captureScreen('episode-deleted');
-  await page.goto(episodeUrl);
+  await page.goto(`${episodeUrl}?fontScale=${fontScale}`);
   await app.getControl('Go back').waitFor();
   await captureScreen('episode-missing');
 });
@@ -122,7 +123,8 @@ test('follow-ups and Evidence', async ({ app, captureScreen }) => {
   await captureScreen('evidence-edit');
   await app.press('Delete prediction');
   await captureScreen('evidence-delete');
-  await app.press('Delete');
+  await app.press('Keep it');
+  await app.press('Close');
   await app.press(/^Answer: They’ve already/);
   await captureScreen('follow-up-question');
   await app.press('It happened', 'radio');
@@ -141,6 +143,23 @@ test('follow-ups and Evidence', async ({ app, captureScreen }) => {
   await captureScreen('follow-up-note');
   await app.press('Update my evidence');
   await captureScreen('follow-up-didnt');
+});
+
+test('Evidence without Plus', async ({ app, page, fontScale, captureScreen }) => {
+  await app.open('/journal?section=evidence', 'expired');
+  await app.getControl(/I feared “No one will come/).waitFor();
+  await captureScreen('evidence-expired');
+  await app.press(/I feared “No one will come/);
+  await app.getControl('Save prediction').waitFor();
+  // With no purchase and no cached entitlement, the user has never subscribed.
+  await page.evaluate(() => {
+    const { state } = window.leewardFakes.billing;
+    state.setState(state.getInitialState());
+    localStorage.removeItem('leeward.entitlement');
+  });
+  await page.goto(`${page.url()}?fontScale=${fontScale}`);
+  await app.getControl('See Leeward Plus').waitFor();
+  await captureScreen('evidence-read-only');
 });
 
 test('10,000 episodes', async ({ app, page, captureScreen }) => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildEpisode, buildEvidence } from '@/dev/scenarios/builders';
 import { createTestEnvironment } from '@/tests/support/testEnvironment';

@@ -95,6 +95,15 @@ describe('list', () => {
     expect(screen.getByText('Wed, 9:20 PM · Family')).toBeVisible();
   });
 
+  it('omits a deleted episode', async () => {
+    await renderApp('sample', '/journal');
+    await pressControl(/Wed, 9:20 PM/);
+
+    await deleteEpisode();
+
+    expect(screen.getAllByRole('button', { name: /[AP]M/ })[0]).toHaveTextContent(/Tue, 3:05 PM/);
+  });
+
   it('keeps the local time of an episode after travel', async () => {
     setTimeZone('Asia/Tokyo');
     const environment = await createTestEnvironment('onboarded', new Date(2027, 0, 11, 8));

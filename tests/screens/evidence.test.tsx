@@ -59,7 +59,7 @@ describe('new prediction', () => {
   it.each([
     [4, 0],
     [5, 1],
-  ])('set 5 days ahead, has after %i days %i Home cards', async (dayCount, expectedCount) => {
+  ])('due in 5 days: after %i days, Home has %i follow-up cards', async (dayCount, expectedCount) => {
     const environment = await renderTypedPrediction();
     await typeText('Day to check', '2027-01-13');
     await pressControl('Save prediction');

@@ -129,7 +129,7 @@ describe('answering', () => {
 
     await answerFollowUp(answerLabel);
 
-    expect(screen.getByRole('heading', { name: 'Answer saved' })).toBeVisible();
+    expect(screen.getByRole('heading', { name: 'Saved' })).toBeVisible();
     expect(screen.queryByText(/%/)).toBeNull();
   });
 

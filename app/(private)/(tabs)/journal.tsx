@@ -21,7 +21,7 @@ const SECTIONS = [
   {
     value: 'evidence',
     label: 'Evidence',
-    subtitle: 'Fears, and what came of them',
+    subtitle: 'What came of your fears',
     Content: EvidenceSection,
   },
   {
