@@ -11,15 +11,15 @@ export const BEING_LEFT_OUT: Article = {
 
 You see the photos from a dinner you didn’t know about. Then comes the second sting: “Why do I care this much?”
 
-Researchers have studied that moment by leaving people out of a computer ball game. Across **120 studies with 11,869 people**, the effect was large. It held across genders, ages and countries.[^hartgerink-2015]
+Researchers have studied exclusion by leaving people out of a computer ball game. Across **120 studies with 11,869 people**, the effect was large. It held across genders, ages and countries.[^hartgerink-2015]
 
-That was only a game in a lab. You’re allowed to hurt when it’s people you love.
+That was only a game in a lab.[^hartgerink-2015] You’re allowed to hurt when it’s people you love.
 
 ## Is it the same as physical pain?
 
-You may have heard that it is. The studies disagree.
+You may have heard that it is. That idea is disputed.[^woo-2014]
 
-In one, people were left out of the game while in a brain scanner. An area that is also active in studies of physical pain responded more, especially in those who felt worse.[^eisenberger-2003]
+In one study, people were left out of a ball game while in a brain scanner. An area that is also active in studies of physical pain responded more, especially in those who felt worse.[^eisenberger-2003]
 
 A later study scanned 60 people as they felt painful heat, and as they looked at a photo of an ex. Each experience had **its own brain pattern**. Sharing brain areas didn’t make them the same thing.[^woo-2014]
 

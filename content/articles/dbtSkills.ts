@@ -6,7 +6,7 @@ export const DBT_SKILLS: Article = {
   isFree: false,
   cover: 'anchor',
   summary:
-    'In one trial, a DBT-based group helped adults with ADHD on some measures, but not on managing emotions.[^halmoy-2022]',
+    'In one trial, a DBT-based group for ADHD beat usual care on some measures, but not on managing emotions.[^halmoy-2022]',
   body: `
 ## Two examples
 
@@ -16,7 +16,7 @@ DBT stands for dialectical behavior therapy. Several of Leeward’s tools are ba
 
 **TIPP** works through the body, with cold, hard exercise, slow breathing and muscle relaxation. Cold water and hard exercise change your heart rate. They can be unsafe if you have a heart condition or disordered eating, take beta blockers, or handle temperature changes badly.[^dbtselfhelp-tipp]
 
-Those descriptions come from a self-help site. They aren’t evidence that the skills work.
+Those descriptions come from a self-help site. They aren’t evidence that the skills work.[^dbtselfhelp-tipp]
 
 ## A hopeful result
 
@@ -32,7 +32,7 @@ But on managing emotions, there was **no difference** at 14 weeks.[^halmoy-2022]
 
 ## What an app can’t be
 
-Both trials tested months of treatment. Neither one tested Leeward. An app can’t notice how you’re doing or adjust to you, and it isn’t therapy.
+The ADHD trial tested a group treatment in clinics, not an app.[^halmoy-2022] Leeward can’t notice how you’re doing or adjust to you, and it isn’t therapy.
 
 What it can do is keep a few steps close by, for a moment when you can’t remember any.
 

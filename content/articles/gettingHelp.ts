@@ -6,7 +6,7 @@ export const GETTING_HELP: Article = {
   isFree: true,
   cover: 'lifeRing',
   summary:
-    'Go by how much it disrupts your life, and in a crisis, contact a crisis line.[^nimh-need-help]',
+    'In a crisis, contact a crisis line; otherwise, go by how much it disrupts your life.[^nimh-need-help]',
   body: `
 ## If it’s urgent
 
@@ -40,7 +40,7 @@ A **safety plan** sets down, in order, what to do and who to turn to in a suicid
 
 Across six studies of patients, not specific to ADHD, safety planning went with a lower risk of suicidal behavior. It made no measurable difference to suicidal thoughts.[^nuij-2021]
 
-In one large study, clinicians made the plans and called afterward, so it can’t tell us about a plan made alone in an app.[^stanley-2018] If you can, go over yours with a professional.
+A large study of safety plans had clinicians make them and call afterward, so it can’t tell us about a plan made alone in an app.[^stanley-2018] If you can, go over yours with a professional.
 `,
   suggestion: {
     text: 'Add one person you could call on a very hard day. One name is a start.',

@@ -30,7 +30,7 @@ That is why Leeward uses 30 seconds, with one pulse a second.
 
 ## Changing the wording
 
-Results here are mixed. In one study, 60 people rated harsh statements about themselves, shown either plainly or in a defused wording. The defused wording was less uncomfortable. But ratings of how believable it was went up, not down.[^healy-2008]
+Results here are mixed. In one study, 60 people who weren’t patients rated harsh statements about themselves, shown either plainly or in a defused wording. The defused wording was less uncomfortable. But ratings of how believable it was went up, not down.[^healy-2008]
 
 ## If the number doesn’t move
 

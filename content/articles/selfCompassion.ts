@@ -5,7 +5,7 @@ export const SELF_COMPASSION: Article = {
   title: 'Self-compassion and missed days',
   isFree: false,
   cover: 'heart',
-  summary: 'In a study of new habits, one missed day made no real difference.[^lally-2010]',
+  summary: 'In a small study of new habits, one missed day made no real difference.[^lally-2010]',
   body: `
 ## The voice after a slip
 
@@ -29,7 +29,7 @@ Those trials weren’t specific to ADHD. Groups did better than individual forma
 
 In one study, 96 volunteers tried to build a daily habit over 12 weeks. **Skipping a single day made no real difference** to the habit taking hold. The estimated time for it to become automatic ran from 18 days to 254.[^lally-2010]
 
-The habits were about eating, drinking and being active. The study was small, didn’t look at ADHD, and doesn’t cover long gaps.[^lally-2010]
+The habits were about eating, drinking and being active. The study was small, and its estimates fit well for only 39 people. It didn’t look at ADHD, and doesn’t cover long gaps.[^lally-2010]
 
 ## Nothing resets here
 

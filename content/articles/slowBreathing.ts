@@ -6,7 +6,7 @@ export const SLOW_BREATHING: Article = {
   isFree: true,
   cover: 'ball',
   summary:
-    'In trials, breathing practice lowered stress by a small to medium amount.[^fincham-2023]',
+    'In trials, breathing practice lowered reported stress by a small to medium amount.[^fincham-2023]',
   body: `
 ## Something to do first
 
@@ -14,15 +14,15 @@ In the middle of a spiral, you may not be able to think your way anywhere. Breat
 
 ## What changes
 
-A review looked at 15 studies of people taking **fewer than 10 breaths a minute**. Slow breathing raised a measure of heart rhythm called heart rate variability. People also said they felt more relaxed, and less anxious, angry and keyed up.[^zaccaro-2018]
+A review looked at 15 studies of people taking **fewer than 10 breaths a minute**. Slow breathing raised their heart rate variability. People also said they felt more relaxed, and less anxious, angry and keyed up.[^zaccaro-2018]
 
 That is only a few studies, and all of them were of healthy adults.[^zaccaro-2018]
 
 ## How much it helps
 
-Across 12 trials with 785 adults, breathing practice lowered the stress people reported by a small to medium amount. Results for anxiety and symptoms of depression were similar.[^fincham-2023]
+Across 12 trials with 785 adults, breathing practice lowered the stress people reported by a small to medium amount. Results were similar for anxiety, in 20 trials, and for symptoms of depression, in 18.[^fincham-2023]
 
-The trials weren’t specific to ADHD, and most had some risk of bias. The authors themselves warn against letting excitement run ahead of the evidence.[^fincham-2023]
+The trials weren’t specific to ADHD, and most had a moderate risk of bias. The authors themselves warn against letting excitement run ahead of the evidence.[^fincham-2023]
 
 ## The long breath out
 

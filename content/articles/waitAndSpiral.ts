@@ -18,17 +18,17 @@ Law graduates waiting for bar exam results felt least well and slept worst at th
 
 ## The spiral
 
-Going over and over your distress is called **rumination**. A review found that it:[^nolen-hoeksema-2008]
+Going over and over your distress is called **rumination**. A review that centered on depression, not ADHD, found that it:[^nolen-hoeksema-2008]
 
 - Deepens low mood
 - Makes thinking darker
 - Gets in the way of solving problems
 
-In one study, 145 adults reported on stressful events during their days. The more they ruminated right after one, the worse their mood was the next time they were asked.[^ruscio-2015]
+In one study, 145 adults reported on stressful events during their days. The more they ruminated right after one, the worse their mood was the next time they were asked. That shows a link, not a cause, and the study wasn’t about ADHD.[^ruscio-2015]
 
-In a small survey of 92 adults, those who were more sensitive to rejection reported more rumination six months later.[^pearson-2011]
+In a small survey of 92 adults, most with past or current depression, those who were more sensitive to rejection reported more rumination six months later. It wasn’t about ADHD either.[^pearson-2011]
 
-None of this research was about ADHD. And none of it makes the spiral your fault.
+None of this makes the spiral your fault.
 
 ## Somewhere else to look
 
@@ -36,7 +36,7 @@ In dozens of experiments, a pleasant distraction lifted low mood. Surveys about 
 
 You could put on a familiar show, wash three dishes, or walk to the corner. You aren’t dropping the problem. You can come back to it when there’s something to do about it.
 
-One way to return to the present is to notice five things you see, four you can touch, three you hear, two you smell and one you taste. It comes from a clinic’s advice, with no trial behind it.[^urmc-grounding]
+One way to return to the present is to notice five things you see, four you can touch, three you hear, two you smell and one you taste. That comes from a clinic’s blog, which offers no trial evidence.[^urmc-grounding]
 
 If the thought comes back, you haven’t failed. Pick up where you left off.
 `,

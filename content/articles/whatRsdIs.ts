@@ -18,13 +18,13 @@ What sets it apart from everyday sensitivity to rejection is how overwhelming pe
 
 ## What it isn’t
 
-RSD is **not a formal diagnosis** or an official symptom, though clinicians do use the term. A cause in brain differences is suspected, but hasn’t been shown.[^cleveland-rsd]
+RSD is **not a formal diagnosis** or an official symptom, though clinicians do use the term. It is associated with ADHD. A cause in brain differences is suspected, but hasn’t been shown.[^cleveland-rsd]
 
-It isn’t limited to ADHD either, and the connection between the two still needs study.[^nest-rsd]
+It isn’t limited to ADHD, though, and the connection between the two still needs study.[^nest-rsd]
 
 ## What people describe
 
-In one small study, 43 young adults with ADHD talked in groups. Most felt that the official criteria missed parts of their experience. They described trouble managing emotions, including RSD.[^ginapp-2023]
+In one small study, 43 young adults with ADHD, mostly women, talked in groups. Most felt that the official criteria missed parts of their experience. They described trouble managing emotions, including RSD.[^ginapp-2023]
 
 In a study of just five students with ADHD, three themes came up:[^rowney-smith-2026]
 
@@ -32,11 +32,11 @@ In a study of just five students with ADHD, three themes came up:[^rowney-smith-
 - Hiding the feeling
 - Feeling it in the body
 
-Conversations like these show what it can be like. They can’t show how common it is.
+Conversations like these show what it can be like. They can’t show how common it is.[^ginapp-2023]
 
 ## Where studies disagree
 
-Among 391 young people aged 10 to 15, more ADHD symptoms went with more sensitivity to rejection.[^babinski-2019]
+Among 391 young people aged 10 to 15, more ADHD symptoms went with more sensitivity to rejection. That shows a link, not a cause.[^babinski-2019]
 
 But a small study of college men found that those with ADHD were no more sensitive to rejection than those without.[^canu-2007]
 

@@ -39,12 +39,12 @@ When you name a fear after an episode, Leeward asks you two days later what actu
 
 ## Some fears do come true
 
-An honest record will have a few of those in it. They don’t mean you were foolish to hope. When one does, add a note about what you did next and who was there. That belongs in the record too.
+Your record may have some of those in it. They don’t mean you were foolish to hope. When one comes true, add a note about what you did next and who was there. That belongs in the record too.
 `,
   suggestion: {
     text: 'Write down one thing you’re afraid will happen, and pick a day to check.',
-    buttonLabel: 'Open Evidence',
+    buttonLabel: 'Add a prediction',
     icon: 'evidence',
-    route: '/journal?section=evidence',
+    route: '/evidence/new',
   },
 };
