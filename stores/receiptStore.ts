@@ -34,7 +34,7 @@ export interface ReceiptState extends ReceiptService {
   kindFilter: ReceiptKind | null;
   receipts: Resource<PagedList<Receipt>>;
   /** Ignores kindFilter. */
-  receiptCount: Resource<number>;
+  hasReceipts: boolean;
   dailyReceipt: Resource<Receipt | null>;
   setKindFilter: (kindFilter: ReceiptKind | null) => Promise<void>;
   loadReceipts: () => Promise<void>;
@@ -52,26 +52,28 @@ export function createReceiptStore(dependencies: Dependencies): StoreApi<Receipt
   const { clock, database, keyValueStorage, photoPicker } = dependencies;
   const receiptService = createReceiptService(dependencies);
   const pickerFormId = createStoredValue(keyValueStorage, 'photoPickerFormId', z.string());
+  let receiptCount = 0;
   let previousRandomId: string | null = null;
 
   return createStore<ReceiptState>()((set, get) => {
     const receiptLoader = createPagedLoader<Receipt>({
       fetchPage: (request) =>
-        database.read((connection) => listReceipts(connection, get().kindFilter, request)),
+        database.read(async (connection) => {
+          receiptCount = await countRows(connection, 'receipts');
+          return listReceipts(connection, get().kindFilter, request);
+        }),
       getResource: () => get().receipts,
-      setResource: (receipts) => set({ receipts }),
+      // One update, so that the list and its header never disagree.
+      setResource: (receipts) => set({ receipts, hasReceipts: receiptCount > 0 }),
     });
-    const loadReceiptCount = createResourceLoader(
-      () => database.read((connection) => countRows(connection, 'receipts')),
-      (receiptCount) => set({ receiptCount }),
-    );
 
     return {
       ...receiptService,
       kindFilter: null,
       receipts: LOADING,
-      receiptCount: LOADING,
+      hasReceipts: false,
       dailyReceipt: LOADING,
+      loadReceipts: receiptLoader.reload,
       loadNextPage: receiptLoader.loadNextPage,
       findReceipt: (id) => database.read((connection) => findReceipt(connection, id)),
 
@@ -80,21 +82,20 @@ export function createReceiptStore(dependencies: Dependencies): StoreApi<Receipt
         (dailyReceipt) => set({ dailyReceipt }),
       ),
 
-      async loadReceipts() {
-        await Promise.all([loadReceiptCount(), receiptLoader.reload()]);
-      },
-
       setKindFilter(kindFilter) {
         set({ kindFilter, receipts: LOADING });
         return receiptLoader.reload();
       },
 
-      saveReceipt(submission) {
+      async saveReceipt(submission) {
+        const result = await receiptService.saveReceipt(submission);
         // A filter for the other kind would hide the saved receipt.
         if (get().kindFilter !== submission.receipt.kind) {
           set({ kindFilter: null });
         }
-        return receiptService.saveReceipt(submission);
+        // The list is then current when the closing form uncovers it.
+        await receiptLoader.reload();
+        return result;
       },
 
       pickRandomReceipt: () =>

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { Header } from '@/components/ui/Header';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { TEXT_LIMITS } from '@/constants/limits';
 import { RECEIPT_KIND_CONTENT } from '@/content/receipts';
@@ -30,11 +30,6 @@ import { goBack } from '@/utils/navigation';
 
 import { PhotoField } from './PhotoField';
 import { ReceiptOffer } from './ReceiptOffer';
-
-const KIND_OPTIONS = RECEIPT_KINDS.map((kind) => ({
-  value: kind,
-  label: RECEIPT_KIND_CONTENT[kind].label,
-}));
 
 const SAVE_MESSAGES: Record<ReceiptSaveResult, string> = {
   saved: 'Receipt saved',
@@ -116,12 +111,16 @@ export function ReceiptForm({ receipt, isNew = false }: ReceiptFormProps): React
         </>
       }
     >
-      <SegmentedControl
-        label="Kind of Receipt"
-        options={KIND_OPTIONS}
-        value={values.kind}
-        onChange={(kind) => updateValues({ kind })}
-      />
+      <ChipGroup label="Kind of Receipt">
+        {RECEIPT_KINDS.map((kind) => (
+          <Chip
+            key={kind}
+            label={RECEIPT_KIND_CONTENT[kind].label}
+            isSelected={kind === values.kind}
+            onPress={() => updateValues({ kind })}
+          />
+        ))}
+      </ChipGroup>
       <TextField
         label={question}
         placeholder={placeholder}

@@ -20,14 +20,13 @@ function openNewReceipt(): void {
 }
 
 export function ReceiptsSection(): ReactElement {
-  const { receipts, receiptCount, kindFilter, loadReceipts, loadNextPage } = useAppStore(
+  const { receipts, hasReceipts, kindFilter, loadReceipts, loadNextPage } = useAppStore(
     'receipt',
     (state) => state,
   );
   const canCreate = useAccess('createCollectionItem');
   const now = useNow();
   useReload(loadReceipts);
-  const hasReceipts = receiptCount.status === 'ready' && receiptCount.data > 0;
 
   const emptyState =
     hasReceipts && kindFilter !== null ? (
