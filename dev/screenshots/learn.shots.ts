@@ -1,4 +1,7 @@
+import { ARTICLES } from '@/content/articleCatalog';
+
 import { test } from './screenshotTest';
+import { scrollToText } from './scrollToText';
 
 test('Learn without Plus', async ({ app, page, captureScreen }) => {
   await app.open('/learn', 'onboarded');
@@ -10,8 +13,7 @@ test('Learn without Plus', async ({ app, page, captureScreen }) => {
   await app.press('Back');
 
   await app.press(/What RSD is/);
-  await captureScreen('article');
-  await page.getByText('Where studies disagree').scrollIntoViewIfNeeded();
+  await scrollToText(page, 'What people describe');
   await captureScreen('article-middle');
   await app.getControl('See all sources').scrollIntoViewIfNeeded();
   await captureScreen('article-end');
@@ -20,18 +22,15 @@ test('Learn without Plus', async ({ app, page, captureScreen }) => {
   await captureScreen('learn-read');
 
   await app.press(/^When to get more help/);
-  await app.getControl('See crisis lines').scrollIntoViewIfNeeded();
-  await captureScreen('article-getting-help');
   await page.evaluate(() => window.leewardFakes.faults.setState({ database: 'failing' }));
   await app.press('Back');
   await page.getByText('Your read marks didn’t load').scrollIntoViewIfNeeded();
   await captureScreen('learn-error');
 });
 
-test('sources', async ({ app, captureScreen }) => {
+test('sources', async ({ app, page, captureScreen }) => {
   await app.open('/article/worries', 'trial');
-  await captureScreen('article-plus');
-  await app.press('Source 1');
+  await page.getByRole('button', { name: 'Source 1' }).first().click();
   await captureScreen('article-sources');
   await app.press(/^Read the source/);
   await app.press('Partial load');
@@ -44,6 +43,15 @@ test('sources', async ({ app, captureScreen }) => {
     await app.press(event);
     await captureScreen(name);
     await app.press('Retry');
+  }
+});
+
+test('every article', async ({ app, captureScreen }) => {
+  await app.open('/learn', 'trial');
+  for (const { id, title } of ARTICLES) {
+    await app.press(new RegExp(title));
+    await captureScreen(`article-${id}`);
+    await app.press('Back');
   }
 });
 
