@@ -48,7 +48,7 @@ function describeCharge(
   const instruction =
     deadline === null
       ? 'To cancel, tap here, then Manage subscription.'
-      : `To avoid a charge, cancel by ${deadline}: tap here, then Manage subscription.`;
+      : `To avoid a charge, cancel by ${deadline}. Tap here, then Manage subscription.`;
   if (plan === null || price === null) {
     return instruction;
   }

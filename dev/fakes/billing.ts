@@ -23,7 +23,7 @@ type Subscription = Pick<
   'status' | 'plan' | 'trialEndsAt' | 'currentPeriodEnd' | 'gracePeriodEnd'
 >;
 
-interface FakeBillingState extends Subscription {
+export interface FakeBillingState extends Subscription {
   storeMode: (typeof STORE_MODES)[number];
   /** The result of the next purchase. */
   purchaseMode: (typeof PURCHASE_MODES)[number];
