@@ -21,7 +21,18 @@ export const STORES: Record<StoreId, { name: string; managementUrl: string }> = 
   },
 };
 
-export const PLUS_BENEFITS: { icon: FeatureIconName; label: string }[] = [
+export interface Benefit {
+  icon: FeatureIconName;
+  label: string;
+}
+
+export const FREE_BENEFITS: Benefit[] = [
+  { icon: 'safety', label: 'SOS, crisis lines and your safety plan' },
+  { icon: 'breathing', label: 'Breathing, the Drawer and every skill' },
+  { icon: 'log', label: 'Your log, check-ins and follow-ups' },
+];
+
+export const PLUS_BENEFITS: Benefit[] = [
   { icon: 'patterns', label: 'See your patterns' },
   { icon: 'receipts', label: 'Keep Evidence, Receipts and Slips' },
   { icon: 'learn', label: 'Every article, your own plans, reminders' },

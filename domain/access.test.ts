@@ -64,12 +64,18 @@ describe('isSubscribed', () => {
     const dateArbitrary = fc.date({ min: NOW, max: new Date('2027-02-01'), noInvalidDate: true });
 
     fc.assert(
-      fc.property(statusArbitrary, dateArbitrary, dateArbitrary, dateArbitrary, (status, end, ...dates) => {
-        const entitlement = buildEntitlement({ status, currentPeriodEnd: end.toISOString() });
-        const results = dates.sort((a, b) => a - b).map((now) => isSubscribed(entitlement, now));
+      fc.property(
+        statusArbitrary,
+        dateArbitrary,
+        dateArbitrary,
+        dateArbitrary,
+        (status, end, ...dates) => {
+          const entitlement = buildEntitlement({ status, currentPeriodEnd: end.toISOString() });
+          const results = dates.sort((a, b) => a - b).map((now) => isSubscribed(entitlement, now));
 
-        expect(results).not.toEqual([false, true]);
-      }),
+          expect(results).not.toEqual([false, true]);
+        },
+      ),
     );
   });
 });

@@ -15,14 +15,46 @@ function resolveSources(sources) {
 
 describe('resolveEntitlement', () => {
   it.each([
-    ['prefers the store to the account', { store: STORE_ACTIVE, account: ACCOUNT_ACTIVE }, STORE_ACTIVE],
-    ['never lets an account "none" override the store', { store: STORE_ACTIVE, account: ACCOUNT_NONE }, STORE_ACTIVE],
-    ['grants from the account where the store has no purchase', { store: STORE_NONE, account: ACCOUNT_ACTIVE }, ACCOUNT_ACTIVE],
-    ['grants from the account where the store is unavailable', { account: ACCOUNT_ACTIVE }, ACCOUNT_ACTIVE],
-    ['keeps a store grant while the store is unknown', { cached: STORE_ACTIVE, account: ACCOUNT_NONE }, STORE_ACTIVE],
-    ['keeps an account grant while the account is unknown', { cached: ACCOUNT_ACTIVE, store: STORE_NONE }, ACCOUNT_ACTIVE],
-    ['applies an expiry without waiting for the account', { cached: STORE_ACTIVE, store: STORE_EXPIRED }, STORE_EXPIRED],
-    ['reports "none" for a user who never subscribed', { cached: STORE_NONE, store: STORE_NONE }, STORE_NONE],
+    [
+      'prefers the store to the account',
+      { store: STORE_ACTIVE, account: ACCOUNT_ACTIVE },
+      STORE_ACTIVE,
+    ],
+    [
+      'never lets an account "none" override the store',
+      { store: STORE_ACTIVE, account: ACCOUNT_NONE },
+      STORE_ACTIVE,
+    ],
+    [
+      'grants from the account where the store has no purchase',
+      { store: STORE_NONE, account: ACCOUNT_ACTIVE },
+      ACCOUNT_ACTIVE,
+    ],
+    [
+      'grants from the account where the store is unavailable',
+      { account: ACCOUNT_ACTIVE },
+      ACCOUNT_ACTIVE,
+    ],
+    [
+      'keeps a store grant while the store is unknown',
+      { cached: STORE_ACTIVE, account: ACCOUNT_NONE },
+      STORE_ACTIVE,
+    ],
+    [
+      'keeps an account grant while the account is unknown',
+      { cached: ACCOUNT_ACTIVE, store: STORE_NONE },
+      ACCOUNT_ACTIVE,
+    ],
+    [
+      'applies an expiry without waiting for the account',
+      { cached: STORE_ACTIVE, store: STORE_EXPIRED },
+      STORE_EXPIRED,
+    ],
+    [
+      'reports "none" for a user who never subscribed',
+      { cached: STORE_NONE, store: STORE_NONE },
+      STORE_NONE,
+    ],
     ['stays unknown when the first store query fails', { account: ACCOUNT_NONE }, null],
   ])('%s', (_title, sources, expected) => {
     expect(resolveSources(sources)).toEqual(expected);

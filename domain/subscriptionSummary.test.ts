@@ -14,7 +14,10 @@ it.each([
   ['Renews automatically', buildTrialEntitlement({ trialEndsAt: PAST, currentPeriodEnd: PAST })],
   ['Renews January 8, 2028', buildEntitlement({ currentPeriodEnd: FUTURE })],
   ['Yours until January 15', buildTrialEntitlement({ status: 'canceled' })],
-  ['Yours until this period ends', buildEntitlement({ status: 'canceled', currentPeriodEnd: null })],
+  [
+    'Yours until this period ends',
+    buildEntitlement({ status: 'canceled', currentPeriodEnd: null }),
+  ],
   ['Your payment didn’t go through', buildEntitlement({ gracePeriodEnd: FUTURE })],
   ['Your plan has ended', buildEntitlement({ status: 'canceled', currentPeriodEnd: PAST })],
   ['Your plan has ended', buildEntitlement({ status: 'expired', checkedAt: PAST })],

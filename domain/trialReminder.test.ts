@@ -24,7 +24,9 @@ describe('buildTrialReminder', () => {
   });
 
   it('follows a 24-hour clock', () => {
-    expect(buildTrialReminder(buildTrialEntitlement(), true).body).toContain('January 14 at 10:00.');
+    expect(buildTrialReminder(buildTrialEntitlement(), true).body).toContain(
+      'January 14 at 10:00.',
+    );
   });
 
   it('says that no charge is coming after a cancellation', () => {
@@ -38,7 +40,9 @@ describe('buildTrialReminder', () => {
   it('marks an estimated date', () => {
     const entitlement = buildTrialEntitlement({ areDatesEstimated: true });
 
-    expect(buildTrialReminder(entitlement, false).title).toBe('Your free trial ends around January 15');
+    expect(buildTrialReminder(entitlement, false).title).toBe(
+      'Your free trial ends around January 15',
+    );
   });
 
   it.each([
@@ -61,6 +65,8 @@ describe('getTrialReminderText', () => {
   it('omits a cancellation deadline that has passed', () => {
     const text = getTrialReminderText(buildTrialEntitlement(), new Date(2027, 0, 14, 10), false);
 
-    expect(text.body).toBe('Then it’s $39.99 a year. To cancel, tap here, then Manage subscription.');
+    expect(text.body).toBe(
+      'Then it’s $39.99 a year. To cancel, tap here, then Manage subscription.',
+    );
   });
 });

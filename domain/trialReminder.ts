@@ -73,7 +73,7 @@ export function getTrialReminderText(
 
 export function buildTrialReminder(
   entitlement: CachedEntitlement | null,
-  uses24HourClock: boolean = false,
+  uses24HourClock: boolean,
 ): NotificationRequest | null {
   const trialEnd = entitlement === null ? null : getTrialEnd(entitlement);
   if (entitlement === null || trialEnd === null) {

@@ -3,15 +3,18 @@ import { useEffect } from 'react';
 import type { BillingOutcome } from '@/types/billing';
 
 import { useAppStore } from './useAppStore';
+import { useIsScreenVisible } from './useScreenVisibility';
 
 /** Returns the outcome of the latest purchase or restore since the calling screen mounted. */
 export function useBillingOutcome(): BillingOutcome | null {
-  const clearOutcome = useAppStore('paywall', (state) => state.clearOutcome);
+  const { outcome, clearOutcome } = useAppStore('paywall', (state) => state);
+  const isVisible = useIsScreenVisible();
 
   useEffect(() => {
     clearOutcome();
     return clearOutcome;
   }, [clearOutcome]);
 
-  return useAppStore('paywall', (state) => state.outcome);
+  // A screen beneath the paywall must not announce the outcome a second time.
+  return isVisible ? outcome : null;
 }

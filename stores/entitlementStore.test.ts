@@ -1,4 +1,8 @@
-import { storeSession, storeSessionWithTrial, uploadStorePurchase } from '@/tests/support/entitlement';
+import {
+  storeSession,
+  storeSessionWithTrial,
+  uploadStorePurchase,
+} from '@/tests/support/entitlement';
 import { createTestEnvironment } from '@/tests/support/testEnvironment';
 import { ApiError } from '@/types/account';
 
@@ -118,7 +122,10 @@ describe('the account', () => {
     const store = await refreshStore(environment);
     environment.fakes.faults.setState({ network: 'slow' });
 
-    await Promise.all([store.getState().refreshEntitlement(), jest.advanceTimersByTimeAsync(10_000)]);
+    await Promise.all([
+      store.getState().refreshEntitlement(),
+      jest.advanceTimersByTimeAsync(10_000),
+    ]);
 
     expect(store.getState().entitlement.status).toBe('trialing');
   });
@@ -158,7 +165,10 @@ describe('the account', () => {
 
     const store = await refreshStore(environment);
 
-    expect(store.getState()).toMatchObject({ hasPurchaseConflict: true, entitlement: { status: 'trialing' } });
+    expect(store.getState()).toMatchObject({
+      hasPurchaseConflict: true,
+      entitlement: { status: 'trialing' },
+    });
   });
 
   it('has its token removed after a 401', async () => {

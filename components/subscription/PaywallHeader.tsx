@@ -15,7 +15,7 @@ export function PaywallHeader(): ReactElement {
   const insets = useSafeAreaInsets();
   const isShortScreen = useIsShortScreen();
   const isLargeText = useIsLargeText();
-  const artHeightRatio = isShortScreen || isLargeText ? 0.19 : 0.29;
+  const artHeightRatio = isShortScreen || isLargeText ? 0.19 : 0.27;
 
   return (
     <ArtHeader art={<LighthouseArt />} height={height * artHeightRatio - insets.top}>

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { PLUS_BENEFITS } from '@/content/subscription';
 import type { BillingPeriod } from '@/contract/entitlement';
 import { getPurchaseLabel } from '@/domain/planOffer';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -14,12 +15,12 @@ import { useSubscription } from '@/hooks/useSubscription';
 import { useIsLargeText } from '@/hooks/useTextStyle';
 import type { BillingOutcome } from '@/types/billing';
 
+import { BenefitList } from './BenefitList';
 import { BillingLinks } from './BillingLinks';
 import { NoPricesCard } from './NoPricesCard';
 import { OutcomeNotice } from './OutcomeNotice';
 import { PaywallHeader } from './PaywallHeader';
 import { PlanPicker } from './PlanPicker';
-import { PlusBenefits } from './PlusBenefits';
 
 interface PaywallOfferProps {
   outcome: BillingOutcome | null;
@@ -85,7 +86,7 @@ export function PaywallOffer({ outcome }: PaywallOfferProps): ReactElement {
           message="Couldn’t check your plan. If you’re still subscribed, Plus returns once you’re online."
         />
       ) : null}
-      {isCompact ? null : <PlusBenefits />}
+      {isCompact ? null : <BenefitList benefits={PLUS_BENEFITS} />}
       {isLoading ? <Skeleton /> : null}
       {selectedPlan ? (
         <PlanPicker
@@ -95,7 +96,7 @@ export function PaywallOffer({ outcome }: PaywallOfferProps): ReactElement {
         />
       ) : null}
       {!isLoading && !selectedPlan ? <NoPricesCard /> : null}
-      {isCompact ? <PlusBenefits /> : null}
+      {isCompact ? <BenefitList benefits={PLUS_BENEFITS} /> : null}
     </Screen>
   );
 }

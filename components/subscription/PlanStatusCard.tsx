@@ -7,6 +7,7 @@ import { ListCard } from '@/components/ui/Card';
 import type { TintName } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import type { SubscriptionPhase } from '@/domain/subscriptionSummary';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useSubscription } from '@/hooks/useSubscription';
 import { useIsLargeText } from '@/hooks/useTextStyle';
 
@@ -21,13 +22,14 @@ const BADGES: Partial<Record<SubscriptionPhase, { label: string; tint?: TintName
 
 export function PlanStatusCard(): ReactElement {
   const { phase, headline, details } = useSubscription();
+  const isShortScreen = useIsShortScreen();
   const isLargeText = useIsLargeText();
   const badge = BADGES[phase];
 
   return (
     <ListCard>
       <View style={styles.summary}>
-        {isLargeText ? null : <PlusIcon />}
+        {isShortScreen || isLargeText ? null : <PlusIcon />}
         <View style={styles.summaryText}>
           <View style={styles.spreadRow}>
             <AppText variant="quote" role="heading">

@@ -1,7 +1,7 @@
+import { DAY_MS } from '@/constants/time';
 import type { Page } from '@playwright/test';
 
 import { test } from './screenshotTest';
-import { DAY_MS } from '../../constants/time';
 import type { FakeBillingState } from '../fakes/billing';
 import type { NETWORK_MODES } from '../fakes/faults';
 
@@ -20,6 +20,14 @@ function runBillingCommand(page: Page, command: BillingCommand): Promise<void> {
     window.leewardFakes.billing[name]();
     window.leewardFakes.billing.emitUpdate();
   }, command);
+}
+
+function signIn(page: Page, email: string): Promise<void> {
+  return page.evaluate((address) => {
+    const { api, billing, tokenStorage } = window.leewardFakes;
+    tokenStorage.state.setState({ token: api.createSession(address) });
+    billing.emitUpdate();
+  }, email);
 }
 
 test('paywall', async ({ app, page, captureScreen }) => {
@@ -64,7 +72,7 @@ test('paywall', async ({ app, page, captureScreen }) => {
 });
 
 test('subscription', async ({ app, page, captureScreen }) => {
-  await app.open('/', 'sample');
+  await app.open('/', 'sample', { api: 'fake' });
   await app.advanceClock(5 * DAY_MS);
   await captureScreen('home-trial-reminder');
   await app.press('Settings');
@@ -74,6 +82,13 @@ test('subscription', async ({ app, page, captureScreen }) => {
 
   await runBillingCommand(page, 'cancelSubscription');
   await captureScreen('subscription-canceled');
+  await signIn(page, 'sam@example.com');
+  await signIn(page, 'alex@example.com');
+  await captureScreen('subscription-other-account');
+  await setBillingState(page, { status: 'none' });
+  await signIn(page, 'sam@example.com');
+  await captureScreen('subscription-from-account');
+
   await runBillingCommand(page, 'startTrial');
   await app.advanceClock(7 * DAY_MS);
   await captureScreen('subscription-active');

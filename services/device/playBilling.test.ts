@@ -7,10 +7,18 @@ import { createPlayBilling } from './playBilling';
 
 const NOW_MS = Date.parse('2027-01-08T10:00:00Z');
 const YEARLY_ID = 'app.leeward.plus.yearly';
-const RECURRING_PHASE = { formattedPrice: '$39.99', priceAmountMicros: 39_990_000, billingPeriod: 'P1Y' };
+const RECURRING_PHASE = {
+  formattedPrice: '$39.99',
+  priceAmountMicros: 39_990_000,
+  billingPeriod: 'P1Y',
+};
 const FREE_PHASE = { formattedPrice: 'Free', priceAmountMicros: 0, billingPeriod: 'P1W' };
 const BASE_OFFER = { basePlanId: 'yearly', offerToken: 'base', pricingPhases: [RECURRING_PHASE] };
-const TRIAL_OFFER = { ...BASE_OFFER, offerToken: 'trial', pricingPhases: [FREE_PHASE, RECURRING_PHASE] };
+const TRIAL_OFFER = {
+  ...BASE_OFFER,
+  offerToken: 'trial',
+  pricingPhases: [FREE_PHASE, RECURRING_PHASE],
+};
 const PURCHASE = {
   productIds: [YEARLY_ID],
   purchaseToken: 'purchase-token',
@@ -22,7 +30,12 @@ const PURCHASE = {
 };
 
 /** A purchase sheet that closes with responseCode 0 adds newPurchase to purchases. */
-function createFixture({ offers = [BASE_OFFER, TRIAL_OFFER], purchases = [], responseCode = 0, newPurchase = PURCHASE } = {}) {
+function createFixture({
+  offers = [BASE_OFFER, TRIAL_OFFER],
+  purchases = [],
+  responseCode = 0,
+  newPurchase = PURCHASE,
+} = {}) {
   jest.useFakeTimers({ now: NOW_MS });
   const play = {
     queryProducts: async () => [{ productId: YEARLY_ID, offers }],
@@ -51,7 +64,13 @@ describe('getPlans', () => {
 
   it.each([
     ['a trial of another base plan', { ...TRIAL_OFFER, basePlanId: 'prepaid' }],
-    ['a paid first period', { ...TRIAL_OFFER, pricingPhases: [{ ...FREE_PHASE, priceAmountMicros: 990_000 }, RECURRING_PHASE] }],
+    [
+      'a paid first period',
+      {
+        ...TRIAL_OFFER,
+        pricingPhases: [{ ...FREE_PHASE, priceAmountMicros: 990_000 }, RECURRING_PHASE],
+      },
+    ],
   ])('promises no trial for %s', async (_title, offer) => {
     expect(await createFixture({ offers: [offer, BASE_OFFER] }).billing.getPlans()).toEqual([
       { period: 'yearly', price: '$39.99', trialDays: null },
@@ -125,7 +144,13 @@ describe('getEntitlement', () => {
     await billing.purchase('yearly');
 
     expect(await billing.getEntitlement()).toMatchObject({
-      entitlement: { status: 'trialing', plan: 'yearly', trialEndsAt: '2027-01-15T10:00:00.000Z', price: '$39.99', areDatesEstimated: true },
+      entitlement: {
+        status: 'trialing',
+        plan: 'yearly',
+        trialEndsAt: '2027-01-15T10:00:00.000Z',
+        price: '$39.99',
+        areDatesEstimated: true,
+      },
       proof: { store: 'google', purchaseToken: 'purchase-token' },
     });
   });
@@ -136,7 +161,11 @@ describe('getEntitlement', () => {
 
     clock.advanceBy(7 * DAY_MS);
 
-    expect((await billing.getEntitlement()).entitlement).toMatchObject({ status: 'active', trialEndsAt: null, currentPeriodEnd: '2028-01-15T10:00:00.000Z' });
+    expect((await billing.getEntitlement()).entitlement).toMatchObject({
+      status: 'active',
+      trialEndsAt: null,
+      currentPeriodEnd: '2028-01-15T10:00:00.000Z',
+    });
   });
 
   it('reports no trial for a paid plan when the device clock is behind', async () => {
@@ -176,9 +205,15 @@ describe('getEntitlement', () => {
     [{ isAutoRenewing: false }, 'canceled'],
     [{ isSuspended: true }, 'expired'],
     [{ isPurchased: false }, 'none'],
-  ])('maps a purchase from another device with %j to %s, without dates', async (overrides, status) => {
-    const { billing } = createFixture({ purchases: [{ ...PURCHASE, ...overrides }] });
+  ])(
+    'maps a purchase from another device with %j to %s, without dates',
+    async (overrides, status) => {
+      const { billing } = createFixture({ purchases: [{ ...PURCHASE, ...overrides }] });
 
-    expect((await billing.getEntitlement()).entitlement).toMatchObject({ status, currentPeriodEnd: null });
-  });
+      expect((await billing.getEntitlement()).entitlement).toMatchObject({
+        status,
+        currentPeriodEnd: null,
+      });
+    },
+  );
 });

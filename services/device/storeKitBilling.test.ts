@@ -51,7 +51,9 @@ describe('getPlans', () => {
     async (overrides) => {
       const billing = createBilling({ getProducts: async () => [{ ...PRODUCT, ...overrides }] });
 
-      expect(await billing.getPlans()).toEqual([{ period: 'yearly', price: '$39.99', trialDays: null }]);
+      expect(await billing.getPlans()).toEqual([
+        { period: 'yearly', price: '$39.99', trialDays: null },
+      ]);
     },
   );
 });
@@ -93,18 +95,35 @@ describe('getEntitlement', () => {
 
   it.each([
     ['a paid period', { isFreeTrial: false }, { status: 'active', trialEndsAt: null }],
-    ['a canceled trial', { renewal: { ...RENEWAL, willAutoRenew: false } }, { status: 'canceled', trialEndsAt: '2027-01-15T09:00:00Z' }],
+    [
+      'a canceled trial',
+      { renewal: { ...RENEWAL, willAutoRenew: false } },
+      { status: 'canceled', trialEndsAt: '2027-01-15T09:00:00Z' },
+    ],
     ['an unknown renewal', { renewal: null }, { status: 'trialing', price: null }],
     ['a coming plan change', { renewal: { ...RENEWAL, productId: MONTHLY_ID } }, { price: null }],
-    ['a grace period', { isFreeTrial: false, renewal: { ...RENEWAL, gracePeriodExpirationDate: '2027-01-20T09:00:00Z' } }, { status: 'active', gracePeriodEnd: '2027-01-20T09:00:00Z' }],
+    [
+      'a grace period',
+      {
+        isFreeTrial: false,
+        renewal: { ...RENEWAL, gracePeriodExpirationDate: '2027-01-20T09:00:00Z' },
+      },
+      { status: 'active', gracePeriodEnd: '2027-01-20T09:00:00Z' },
+    ],
     ['an expiry', { isEntitled: false }, { status: 'expired', trialEndsAt: null }],
-    ['a refund', { isEntitled: false, revocationDate: '2027-01-08T09:30:00Z', renewal: null }, { status: 'expired', currentPeriodEnd: '2027-01-08T09:30:00Z' }],
+    [
+      'a refund',
+      { isEntitled: false, revocationDate: '2027-01-08T09:30:00Z', renewal: null },
+      { status: 'expired', currentPeriodEnd: '2027-01-08T09:30:00Z' },
+    ],
   ])('maps %s', async (_title, overrides, expected) => {
     expect((await getEntitlement(overrides)).entitlement).toMatchObject(expected);
   });
 
   it('rejects an expiry that the subscription status does not confirm', async () => {
-    await expect(getEntitlement({ isEntitled: false, renewal: null })).rejects.toThrow('no subscription status');
+    await expect(getEntitlement({ isEntitled: false, renewal: null })).rejects.toThrow(
+      'no subscription status',
+    );
   });
 
   it('prefers the entitled transaction', async () => {

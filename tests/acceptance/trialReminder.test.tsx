@@ -2,7 +2,14 @@ import { screen } from 'expo-router/testing-library';
 
 import { DAY_MS, MINUTE_MS } from '@/constants/time';
 
-import { advanceClock, backgroundApp, launchApp, pressControl, renderApp, runAndFlush } from '../support/app';
+import {
+  advanceClock,
+  backgroundApp,
+  launchApp,
+  pressControl,
+  renderApp,
+  runAndFlush,
+} from '../support/app';
 import { createTestEnvironment } from '../support/testEnvironment';
 
 const REMINDER_DELAY_MS = 5 * DAY_MS;
@@ -69,7 +76,9 @@ it('check 9: a tap on the notification opens the subscription screen', async () 
   const environment = await launchTrial();
   await advanceClock(environment, REMINDER_DELAY_MS);
 
-  await runAndFlush(() => environment.fakes.notifier.tapNotification(listDelivered(environment)[0]));
+  await runAndFlush(() =>
+    environment.fakes.notifier.tapNotification(listDelivered(environment)[0]),
+  );
 
   expect(screen).toHavePathname('/settings/subscription');
 });

@@ -28,7 +28,9 @@ describe('the offer', () => {
     await pressControl('Monthly, $5.99 a month', 'radio');
 
     expect(
-      screen.getByText('Free until January 15, then $5.99 a month until you cancel. We’ll remind you on January 13.'),
+      screen.getByText(
+        'Free until January 15, then $5.99 a month until you cancel. We’ll remind you on January 13.',
+      ),
     ).toBeVisible();
   });
 
@@ -52,12 +54,17 @@ describe('the offer', () => {
     expect(screen.getByRole('button', { name: 'Loading prices' })).toBeDisabled();
   });
 
-  it.each(['noPrices', 'unavailable'])('shows only the trial length with storeMode %s', async (storeMode) => {
-    await openPaywall({ storeMode });
+  it.each(['noPrices', 'unavailable'])(
+    'shows only the trial length with storeMode %s',
+    async (storeMode) => {
+      await openPaywall({ storeMode });
 
-    expect(screen.getByText(/^First-time subscribers start with a 7-day free trial/)).toBeVisible();
-    expect(screen.queryByRole('button', { name: START_TRIAL })).toBeNull();
-  });
+      expect(
+        screen.getByText(/^First-time subscribers start with a 7-day free trial/),
+      ).toBeVisible();
+      expect(screen.queryByRole('button', { name: START_TRIAL })).toBeNull();
+    },
+  );
 
   it('loads the prices on Retry', async () => {
     const { fakes } = await openPaywall({}, 'offline');

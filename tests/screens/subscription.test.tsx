@@ -2,7 +2,14 @@ import { screen } from 'expo-router/testing-library';
 
 import { DAY_MS, MINUTE_MS } from '@/constants/time';
 
-import { advanceClock, backgroundApp, launchApp, pressControl, relaunchApp, renderApp } from '../support/app';
+import {
+  advanceClock,
+  backgroundApp,
+  launchApp,
+  pressControl,
+  relaunchApp,
+  renderApp,
+} from '../support/app';
 import { storeSession, storeSessionWithTrial, uploadStorePurchase } from '../support/entitlement';
 import { createTestEnvironment } from '../support/testEnvironment';
 
@@ -29,7 +36,9 @@ it('opens the store’s subscription page on Manage subscription', async () => {
 
   await pressControl('Manage subscription');
 
-  expect(fakes.device.state.getState().openedUrls).toEqual(['https://apps.apple.com/account/subscriptions']);
+  expect(fakes.device.state.getState().openedUrls).toEqual([
+    'https://apps.apple.com/account/subscriptions',
+  ]);
 });
 
 it('says where to look when the store’s page does not open', async () => {
@@ -39,7 +48,9 @@ it('says where to look when the store’s page does not open', async () => {
 
   await pressControl('Manage subscription');
 
-  expect(screen.getByText('That didn’t open. Look under Subscriptions in the App Store.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('That didn’t open. Look under Subscriptions in the App Store.'),
+  ).toBeOnTheScreen();
 });
 
 it('shows a cancellation on return from the store', async () => {

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { BenefitList } from '@/components/subscription/BenefitList';
 import { BillingLinks } from '@/components/subscription/BillingLinks';
 import { OutcomeNotice } from '@/components/subscription/OutcomeNotice';
 import { PlanStatusCard } from '@/components/subscription/PlanStatusCard';
-import { PlusBenefits } from '@/components/subscription/PlusBenefits';
 import { SubscriptionNotices } from '@/components/subscription/SubscriptionNotices';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -13,6 +13,7 @@ import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { FREE_BENEFITS, PLUS_BENEFITS } from '@/content/subscription';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useBillingOutcome } from '@/hooks/useBillingOutcome';
 import { useManageSubscription } from '@/hooks/useManageSubscription';
@@ -77,8 +78,16 @@ export default function SubscriptionScreen(): ReactElement {
       <SubscriptionNotices />
       <SectionHeading title={hasPlus ? 'Included in your plan' : 'What Plus adds'} />
       <Card>
-        <PlusBenefits />
+        <BenefitList benefits={PLUS_BENEFITS} />
       </Card>
+      {hasPlus ? null : (
+        <>
+          <SectionHeading title="Always free" />
+          <Card>
+            <BenefitList benefits={FREE_BENEFITS} />
+          </Card>
+        </>
+      )}
     </Screen>
   );
 }

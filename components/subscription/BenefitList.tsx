@@ -4,12 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { FeatureTile } from '@/components/ui/IconTile';
 import { SPACING } from '@/constants/layout';
-import { PLUS_BENEFITS } from '@/content/subscription';
+import type { Benefit } from '@/content/subscription';
 
-export function PlusBenefits(): ReactElement {
+interface BenefitListProps {
+  benefits: Benefit[];
+}
+
+export function BenefitList({ benefits }: BenefitListProps): ReactElement {
   return (
     <View style={styles.list}>
-      {PLUS_BENEFITS.map(({ icon, label }) => (
+      {benefits.map(({ icon, label }) => (
         <View key={icon} style={styles.row}>
           <FeatureTile name={icon} size={36} />
           <AppText variant="smallStrong" style={styles.label}>
