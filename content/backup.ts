@@ -1,40 +1,19 @@
 import { MEGABYTE } from '@/constants/backup';
-import type { BackupProblem, CountName, RecordProblem } from '@/types/backup';
-import type { OptionContent } from '@/types/icons';
+import type { BackupProblem, CountName } from '@/types/backup';
 import { formatNumber, quoteText } from '@/utils/text';
 
-interface CountContent extends Pick<OptionContent, 'icon' | 'tint'> {
-  singular: string;
-  plural: string;
-}
-
-export const COUNT_CONTENT: Record<CountName, CountContent> = {
-  episodes: { singular: 'Episode', plural: 'Episodes', icon: 'pulse-outline', tint: 'green' },
-  evidence: { singular: 'Evidence', plural: 'Evidence', icon: 'scale-outline', tint: 'blue' },
-  receipts: { singular: 'Receipt', plural: 'Receipts', icon: 'heart-outline', tint: 'pink' },
-  checkIns: { singular: 'Check-in', plural: 'Check-ins', icon: 'sunny-outline', tint: 'amber' },
-  drafts: { singular: 'Draft', plural: 'Drafts', icon: 'file-tray-outline', tint: 'purple' },
-  permissionSlips: { singular: 'Slip', plural: 'Slips', icon: 'ticket-outline', tint: 'purple' },
-  plans: { singular: 'Edited plan', plural: 'Edited plans', icon: 'map-outline', tint: 'blue' },
-  safetyPlanItems: {
-    singular: 'Safety plan line',
-    plural: 'Safety plan lines',
-    icon: 'help-buoy-outline',
-    tint: 'pink',
-  },
-  customTriggers: {
-    singular: 'Added trigger',
-    plural: 'Added triggers',
-    icon: 'pricetag-outline',
-    tint: 'green',
-  },
-  articleReads: {
-    singular: 'Article read',
-    plural: 'Articles read',
-    icon: 'book-outline',
-    tint: 'amber',
-  },
-  photos: { singular: 'Photo', plural: 'Photos', icon: 'image-outline', tint: 'blue' },
+export const COUNT_LABELS: Record<CountName, { singular: string; plural: string }> = {
+  episodes: { singular: 'Episode', plural: 'Episodes' },
+  evidence: { singular: 'Evidence', plural: 'Evidence' },
+  receipts: { singular: 'Receipt', plural: 'Receipts' },
+  checkIns: { singular: 'Check-in', plural: 'Check-ins' },
+  drafts: { singular: 'Draft', plural: 'Drafts' },
+  permissionSlips: { singular: 'Permission Slip', plural: 'Permission Slips' },
+  plans: { singular: 'Edited plan', plural: 'Edited plans' },
+  safetyPlanItems: { singular: 'Safety plan line', plural: 'Safety plan lines' },
+  customTriggers: { singular: 'Added trigger', plural: 'Added triggers' },
+  articleReads: { singular: 'Article read', plural: 'Articles read' },
+  photos: { singular: 'Photo', plural: 'Photos' },
 };
 
 export function describeBackupProblem(problem: BackupProblem): string {
@@ -64,10 +43,6 @@ export function describeBackupProblem(problem: BackupProblem): string {
     case 'invalidField':
       return 'Part of this file is missing or isn’t valid.';
     case 'invalidRecord':
-      return `${getRecordName(problem)} in this file isn’t valid.`;
+      return `${COUNT_LABELS[problem.collection].singular} number ${formatNumber(problem.index + 1)} in this file isn’t valid.`;
   }
-}
-
-function getRecordName({ collection, index }: RecordProblem): string {
-  return `${COUNT_CONTENT[collection].singular} number ${formatNumber(index + 1)}`;
 }

@@ -14,17 +14,24 @@ import { useAppStore } from './useAppStore';
 import { useAsyncAction, type AsyncAction } from './useAsyncAction';
 import { useServices } from './useServices';
 
+interface PreviewStep {
+  name: 'preview';
+  file: PickedFile;
+  openedBackup: OpenedBackup;
+  hasRestoreFailed: boolean;
+}
+
 type RestoreStep =
   | { name: 'start' }
   | { name: 'refused'; problem: BackupProblem }
-  | { name: 'preview'; file: PickedFile; openedBackup: OpenedBackup }
+  | PreviewStep
   | { name: 'report'; report: RestoreReport; mergedProfile: Profile };
 
 interface BackupRestore {
   step: RestoreStep;
   progress: PhotoProgress | null;
   fileSelection: AsyncAction;
-  restoration: AsyncAction<[OpenedBackup]>;
+  restoration: AsyncAction<[PreviewStep]>;
 }
 
 export function useBackupRestore(): BackupRestore {
@@ -34,21 +41,13 @@ export function useBackupRestore(): BackupRestore {
   const updateAnswers = useAppStore('profile', (state) => state.updateAnswers);
   const [step, setStep] = useState<RestoreStep>({ name: 'start' });
   const [progress, setProgress] = useState<PhotoProgress | null>(null);
+  const previewFile = step.name === 'preview' ? step.file : null;
 
   // Photos are read from the temporary copy, so it lasts as long as its preview.
   useEffect(
-    () => (step.name === 'preview' ? () => ignoreRejection(step.file.deleteCopy()) : undefined),
-    [step],
+    () => (previewFile === null ? undefined : () => ignoreRejection(previewFile.deleteCopy())),
+    [previewFile],
   );
-
-  /** Shows a problem in the file. Rethrows any other error, which a retry may resolve. */
-  function handleError(error: unknown): void {
-    const problem = getBackupProblem(error);
-    if (problem === null) {
-      throw error;
-    }
-    setStep({ name: 'refused', problem });
-  }
 
   const fileSelection = useAsyncAction(async () => {
     const file = await fileTransfer.pickFile();
@@ -56,14 +55,20 @@ export function useBackupRestore(): BackupRestore {
       return;
     }
     try {
-      setStep({ name: 'preview', file, openedBackup: await openBackup(file) });
+      const openedBackup = await openBackup(file);
+      setStep({ name: 'preview', file, openedBackup, hasRestoreFailed: false });
     } catch (error) {
       ignoreRejection(file.deleteCopy());
-      handleError(error);
+      const problem = getBackupProblem(error);
+      if (problem === null) {
+        throw error;
+      }
+      setStep({ name: 'refused', problem });
     }
   });
 
-  const restoration = useAsyncAction(async (openedBackup: OpenedBackup) => {
+  const restoration = useAsyncAction(async (preview: PreviewStep) => {
+    const { openedBackup } = preview;
     const { profile } = openedBackup.backup;
     const mergedAnswers = fillEmptyAnswers(answers, profile);
     setProgress(null);
@@ -76,7 +81,10 @@ export function useBackupRestore(): BackupRestore {
       );
       setStep({ name: 'report', report, mergedProfile: { ...profile, ...mergedAnswers } });
     } catch (error) {
-      handleError(error);
+      const problem = getBackupProblem(error);
+      setStep(
+        problem === null ? { ...preview, hasRestoreFailed: true } : { name: 'refused', problem },
+      );
     }
   });
 

@@ -20,15 +20,17 @@ export async function eraseStoredData({
   photoStorage,
   tokenStorage,
 }: EraseDependencies): Promise<void> {
+  // First, because a database write on a full disk needs the space that this frees.
+  await fileTransfer.deleteTemporaryFiles();
+  await fileTransfer.deleteImageCaches();
   await database.write(resetTables);
+  for (const fileName of await photoStorage.listFileNames()) {
+    await photoStorage.deletePhoto(fileName);
+  }
   // VACUUM cannot run in a transaction, and deleted text stays in the log until the checkpoint.
   await database.read((connection) =>
     connection.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);'),
   );
-  for (const fileName of await photoStorage.listFileNames()) {
-    await photoStorage.deletePhoto(fileName);
-  }
-  await fileTransfer.deleteTemporaryFiles();
   await tokenStorage.removeToken();
   await notifier.cancelAll();
   // Last, so that an interrupted run keeps the app lock, and the profile that leads to a retry.

@@ -65,7 +65,7 @@ export interface RestoreReport {
   conflictCount: number;
 }
 
-export interface RecordProblem {
+interface RecordProblem {
   kind: 'invalidRecord';
   collection: CollectionName;
   index: number;

@@ -32,4 +32,9 @@ export interface FileTransfer {
   pickFile(): Promise<PickedFile | null>;
   /** Deletes the temporary copy of every shared and picked file. */
   deleteTemporaryFiles(): Promise<void>;
+  /**
+   * Deletes the copies that an interrupted photo pick left behind. Do not call it at launch, when
+   * Android may still deliver a pending pick.
+   */
+  deleteImageCaches(): Promise<void>;
 }

@@ -3,15 +3,31 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
+import { FeatureTile, IconTile } from '@/components/ui/IconTile';
 import { SPACING } from '@/constants/layout';
-import { COUNT_CONTENT } from '@/content/backup';
+import { COUNT_LABELS } from '@/content/backup';
 import { useIsLargeText } from '@/hooks/useTextStyle';
-import type { RecordCount } from '@/types/backup';
+import type { CountName, RecordCount } from '@/types/backup';
 import { formatCount, formatNumber } from '@/utils/text';
 
+const TILE_SIZE = 40;
+
+const TILES: Record<CountName, ReactElement> = {
+  episodes: <FeatureTile name="log" size={TILE_SIZE} />,
+  evidence: <FeatureTile name="evidence" size={TILE_SIZE} />,
+  receipts: <FeatureTile name="receipts" size={TILE_SIZE} />,
+  checkIns: <IconTile icon="sunny-outline" tint="amber" size={TILE_SIZE} />,
+  drafts: <FeatureTile name="drawer" size={TILE_SIZE} />,
+  permissionSlips: <FeatureTile name="slips" size={TILE_SIZE} />,
+  plans: <FeatureTile name="plans" size={TILE_SIZE} />,
+  safetyPlanItems: <FeatureTile name="safety" size={TILE_SIZE} />,
+  customTriggers: <IconTile icon="pricetag-outline" tint="green" size={TILE_SIZE} />,
+  articleReads: <FeatureTile name="learn" size={TILE_SIZE} />,
+  photos: <IconTile icon="image-outline" tint="blue" size={TILE_SIZE} />,
+};
+
 function CountCell({ name, count }: RecordCount): ReactElement {
-  const { singular, plural, icon, tint } = COUNT_CONTENT[name];
+  const { singular, plural } = COUNT_LABELS[name];
   const width = useIsLargeText() ? '100%' : '50%';
   return (
     <View
@@ -20,7 +36,7 @@ function CountCell({ name, count }: RecordCount): ReactElement {
       aria-label={formatCount(count, singular, plural)}
       style={[styles.cell, { width }]}
     >
-      <IconTile icon={icon} tint={tint} size={38} />
+      {TILES[name]}
       <View style={styles.text}>
         <AppText variant="heading">{formatNumber(count)}</AppText>
         <AppText variant="caption" isMuted>

@@ -50,13 +50,13 @@ export function RestoreFlow({ finishLabel, onFinish }: RestoreFlowProps): ReactE
         {fileSelection.hasFailed ? (
           <ErrorNotice message="That file didn’t open. Check that it has downloaded and that your phone has free space." />
         ) : null}
-        {step.name === 'preview' && restoration.hasFailed ? (
+        {step.name === 'preview' && step.hasRestoreFailed ? (
           <ErrorNotice message="That didn’t finish, so no entries were added. Check your phone’s free space and try again." />
         ) : null}
         {step.name === 'preview' ? (
           <Button
             label="Restore"
-            onPress={() => restoration.run(step.openedBackup)}
+            onPress={() => restoration.run(step)}
             isDisabled={fileSelection.isPending}
           />
         ) : null}

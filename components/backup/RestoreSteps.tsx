@@ -84,8 +84,8 @@ export function RestorePreview({ backup, photos }: OpenedBackup): ReactElement {
       <StatusHeading
         icon="archive"
         tint="blue"
-        title={`Backup from ${formatMonthDay(new Date(backup.exportedAt), now)}`}
-        message="Restoring adds what this phone doesn’t have yet, and fills in profile answers left empty."
+        title={`${formatMonthDay(new Date(backup.exportedAt), now)} backup`}
+        message="Restoring adds the entries and profile answers that this phone is missing."
       />
       <RecordCountCard title="In this file" counts={counts} />
       {sumCounts(counts) === 0 ? (
@@ -114,9 +114,7 @@ export function RestoreResult({
         tint="green"
         title={hasAdditions ? 'Your entries are back' : 'Nothing new to add'}
         message={
-          hasAdditions
-            ? 'They’re on this phone now, right where you left them.'
-            : 'The file holds no entries that this phone is missing.'
+          hasAdditions ? 'You’ll find them where you left them.' : 'Your entries are as they were.'
         }
       />
       <RecordCountCard title="Added" counts={addedCounts} />

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { SPACING } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
 import type { PhotoProgress } from '@/types/backup';
 import { formatCount, formatNumber } from '@/utils/text';
 
@@ -13,15 +16,19 @@ interface TransferProgressProps {
 }
 
 export function TransferProgress({ title, progress }: TransferProgressProps): ReactElement {
+  const theme = useTheme();
   const label =
     progress === null
       ? `${title}…`
       : `${title}: ${formatNumber(progress.completedCount)} of ${formatCount(progress.totalCount, 'photo')}`;
   return (
     <Card>
-      <AppText variant="smallStrong" maxScale={1.5} aria-hidden>
-        {label}
-      </AppText>
+      <View style={styles.row} aria-hidden>
+        <ActivityIndicator color={theme.primary} />
+        <AppText variant="smallStrong" maxScale={1.5} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
       <ProgressBar
         label={label}
         value={progress === null ? 0 : progress.completedCount / progress.totalCount}
@@ -29,3 +36,8 @@ export function TransferProgress({ title, progress }: TransferProgressProps): Re
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+  label: { flex: 1 },
+});

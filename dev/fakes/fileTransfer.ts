@@ -17,6 +17,7 @@ interface FakeFileTransferState {
   sharedFiles: SharedFile[];
   /** The content of each copy in the app's cache. */
   temporaryFiles: Uint8Array[];
+  imageCacheFiles: Uint8Array[];
   /** The content of the file that the user picks. Null cancels the picker. */
   fileToPick: Uint8Array | null;
   isDiskFull: boolean;
@@ -28,6 +29,7 @@ export function createFakeFileTransfer(): FakeFileTransfer {
   const state = createStore<FakeFileTransferState>()(() => ({
     sharedFiles: [],
     temporaryFiles: [],
+    imageCacheFiles: [],
     fileToPick: null,
     isDiskFull: false,
   }));
@@ -67,5 +69,6 @@ export function createFakeFileTransfer(): FakeFileTransfer {
       };
     },
     deleteTemporaryFiles: async () => setState({ temporaryFiles: [] }),
+    deleteImageCaches: async () => setState({ imageCacheFiles: [] }),
   };
 }

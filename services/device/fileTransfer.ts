@@ -5,6 +5,9 @@ import { Platform } from 'react-native';
 
 import type { FileTransfer } from '@/types/fileTransfer';
 
+// The cache directories of expo-image-picker and expo-image-manipulator on both platforms.
+const IMAGE_CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
+
 function getTransferDirectory(): Directory {
   return new Directory(Paths.cache, 'transfer');
 }
@@ -76,4 +79,10 @@ export const fileTransfer: FileTransfer = {
   },
 
   deleteTemporaryFiles: async () => deleteIfPresent(getTransferDirectory()),
+
+  async deleteImageCaches() {
+    for (const directoryName of IMAGE_CACHE_DIRECTORY_NAMES) {
+      deleteIfPresent(new Directory(Paths.cache, directoryName));
+    }
+  },
 };

@@ -42,13 +42,13 @@ export default function DeleteAllScreen(): ReactElement {
       <ListCard>
         <ListRow
           title="Billing continues"
-          subtitle="If you have Leeward Plus or a trial, deleting doesn’t cancel it."
+          subtitle="Deleting doesn’t cancel Leeward Plus. A trial’s reminder stops until you set the app up again."
           leading={<IconTile icon="card-outline" tint="amber" />}
           onPress={() => router.navigate('/settings/subscription')}
         />
         <ListRow
           title="Back up first"
-          subtitle="A file is the only way to get entries back."
+          subtitle="Only a file can bring entries back."
           leading={<IconTile icon="archive-outline" tint="green" />}
           onPress={() => router.navigate('/settings/export')}
         />
@@ -59,7 +59,7 @@ export default function DeleteAllScreen(): ReactElement {
       {isConfirming ? (
         <DeleteSheet
           title="Delete everything?"
-          message="All that you wrote in Leeward will be erased from this phone, your safety plan too. This can’t be undone."
+          message="Everything you wrote is erased, your safety plan too. This can’t be undone, and it doesn’t cancel a subscription."
           confirmLabel="Yes, delete everything"
           onConfirm={() => deleteAllData(rebuildStores)}
           onClose={() => setIsConfirming(false)}
