@@ -8,7 +8,7 @@ export const COUNT_LABELS: Record<CountName, { singular: string; plural: string 
   receipts: { singular: 'Receipt', plural: 'Receipts' },
   checkIns: { singular: 'Check-in', plural: 'Check-ins' },
   drafts: { singular: 'Draft', plural: 'Drafts' },
-  permissionSlips: { singular: 'Permission Slip', plural: 'Permission Slips' },
+  permissionSlips: { singular: 'Slip', plural: 'Slips' },
   plans: { singular: 'Edited plan', plural: 'Edited plans' },
   safetyPlanItems: { singular: 'Safety plan line', plural: 'Safety plan lines' },
   customTriggers: { singular: 'Added trigger', plural: 'Added triggers' },
@@ -21,7 +21,7 @@ export function describeBackupProblem(problem: BackupProblem): string {
     case 'empty':
       return 'This file is empty. It may not have finished downloading.';
     case 'corrupt':
-      return 'This file is cut off or damaged. Try downloading or copying it again.';
+      return 'This file is cut off or damaged. Try downloading it again, or undo any edits to it.';
     case 'invalidEncoding':
       return 'This file isn’t a ZIP or UTF-8 text. If you edited a backup, save it again as UTF-8.';
     case 'unknownFormat':

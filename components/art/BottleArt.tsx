@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Path, Rect, Svg } from 'react-native-svg';
+import { G, Path, Rect, Svg } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/useTheme';
 
 import { Sailboat } from './Sailboat';
+import { Sun } from './Sun';
 
 interface BottleArtProps {
   height: number;
@@ -21,8 +22,7 @@ export function BottleArt({ height }: BottleArtProps): ReactElement {
       aria-hidden
     >
       <Rect width={560} height={132} fill={skyColor} />
-      <Circle cx={378} cy={66} r={50} fill="#FFC48C" opacity={0.2} />
-      <Circle cx={378} cy={66} r={33} fill="#FFC48C" />
+      <Sun x={378} y={66} radius={33} />
       <Sailboat transform="translate(160 74) scale(0.5)" />
       <Path d="M-20 80q40 -12 80 0t80 0t80 0t80 0t80 0t80 0t80 0t80 0V132H-20z" fill="#7FAEE0" />
       <G transform="translate(266 82) rotate(-24)">

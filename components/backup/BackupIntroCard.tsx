@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/layout';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsLargeText } from '@/hooks/useTextStyle';
 
 const ART_HEIGHT = 132;
 
@@ -16,9 +17,10 @@ interface BackupIntroCardProps {
 
 export function BackupIntroCard({ title, message }: BackupIntroCardProps): ReactElement {
   const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
-      {isShortScreen ? null : <BottleArt height={ART_HEIGHT} />}
+      {isShortScreen || isLargeText ? null : <BottleArt height={ART_HEIGHT} />}
       <View style={styles.text}>
         <AppText variant="quote" role="heading">
           {title}

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
+import { strToU8, zipSync } from 'fflate';
 
 import { test } from './screenshotTest';
 import type { STORAGE_MODES } from '../fakes/faults';
@@ -25,6 +26,25 @@ function setDiskFull(page: Page, value: boolean): Promise<void> {
     (isDiskFull) => window.leewardFakes.fileTransfer.state.setState({ isDiskFull }),
     value,
   );
+}
+
+/** Gives three Receipts in json a photo, and returns an archive that holds two of those photos. */
+function buildPhotoArchive(json: string): Buffer {
+  const photoJson = ['a', 'b', 'c'].reduce(
+    (text, name) => text.replace('"photoUri": null', `"photoUri": "${name}.jpg"`),
+    json,
+  );
+  const photo = Uint8Array.of(1);
+  return Buffer.from(
+    zipSync({ 'leeward.json': strToU8(photoJson), 'photos/a.jpg': photo, 'photos/b.jpg': photo }),
+  );
+}
+
+function blockSecondPhotoWrite(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    window.leewardFakes.photoStorage.writePhoto = (fileName) =>
+      fileName === 'a.jpg' ? Promise.resolve() : new Promise(() => undefined);
+  });
 }
 
 test('export', async ({ app, page, captureScreen }) => {
@@ -66,8 +86,9 @@ test('restore', async ({ app, page, captureScreen }) => {
   await captureScreen('restore-report-conflict');
 
   await app.open('/settings/restore', 'onboarded');
-  await chooseFile(app, page, Buffer.from(json));
-  await setDatabaseMode(page, 'hanging');
+  await chooseFile(app, page, buildPhotoArchive(json));
+  await captureScreen('restore-preview-photos');
+  await blockSecondPhotoWrite(page);
   await app.press('Restore');
   await captureScreen('restore-progress');
 });

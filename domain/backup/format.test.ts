@@ -67,6 +67,7 @@ describe('refused files', () => {
       strToU8('{"formatVersion":1,"episodes":[]}'),
       'unknownFormat',
     ],
+    ['a backup after a comment', strToU8(`// Mine\n${validText}`), 'corrupt'],
     ['a JSON array', strToU8('[1]'), 'unknownFormat'],
     ['a CSV file', strToU8('date,mood\n2027-01-08,3'), 'unknownFormat'],
     ['UTF-16 text', Buffer.from(`\ufeff${validText}`, 'utf16le'), 'invalidEncoding'],
@@ -127,6 +128,11 @@ describe('invalid records', () => {
   });
 
   it.each([
+    ['note: is missing', { episodes: [{ ...episode, note: undefined }] }],
+    [
+      'endedAt: must be in UTC with milliseconds, like 2027-01-08T14:30:00.000Z',
+      { episodes: [{ ...episode, endedAt: '2027-01-08T10:00:00+05:30' }] },
+    ],
     ['id: an earlier record has the same value', { episodes: [episode, episode] }],
     [
       'date: an earlier record has the same value',

@@ -60,8 +60,20 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new BackupError({ kind: text.startsWith('{') ? 'corrupt' : 'unknownFormat' });
+    const mayBeBackup = text.startsWith('{') || text.includes(BACKUP_FORMAT);
+    throw new BackupError({ kind: mayBeBackup ? 'corrupt' : 'unknownFormat' });
   }
+}
+
+/** Replaces the default messages that do not say how to fix the value. */
+function getIssueMessage(issue: z.core.$ZodRawIssue): string | undefined {
+  if (issue.input === undefined) {
+    return 'is missing';
+  }
+  if (issue.code === 'invalid_format' && issue.format === 'datetime') {
+    return 'must be in UTC with milliseconds, like 2027-01-08T14:30:00.000Z';
+  }
+  return undefined;
 }
 
 function formatIssue(path: PropertyKey[], message: string): string {
@@ -91,7 +103,7 @@ export function parseBackup(bytes: Uint8Array): Backup {
   if (typeof fields.formatVersion === 'number' && fields.formatVersion > BACKUP_FORMAT_VERSION) {
     throw new BackupError({ kind: 'newerVersion' });
   }
-  const result = backupSchema.safeParse(fields);
+  const result = backupSchema.safeParse(fields, { error: getIssueMessage });
   if (!result.success) {
     throw new BackupError(getProblem(getItemAt(result.error.issues, 0), fields));
   }

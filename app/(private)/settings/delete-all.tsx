@@ -36,8 +36,8 @@ export default function DeleteAllScreen(): ReactElement {
         Erase Leeward’s data from this phone
       </AppText>
       <AppText isMuted>
-        This deletes your entries, photos, plans, profile and settings, and signs you out. Backup
-        files that you saved elsewhere stay.
+        This deletes your entries, photos, plans, profile and settings, and signs you out. It
+        doesn’t delete an account, or backup files that you saved.
       </AppText>
       <ListCard>
         <ListRow
