@@ -23,14 +23,10 @@ export async function eraseStoredData({
   // First, because a database write on a full disk needs the space that this frees.
   await fileTransfer.deleteTemporaryFiles();
   await fileTransfer.deleteImageCaches();
-  await database.write(resetTables);
+  await database.erase(resetTables);
   for (const fileName of await photoStorage.listFileNames()) {
     await photoStorage.deletePhoto(fileName);
   }
-  // VACUUM cannot run in a transaction, and deleted text stays in the log until the checkpoint.
-  await database.read((connection) =>
-    connection.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);'),
-  );
   await tokenStorage.removeToken();
   await notifier.cancelAll();
   // Last, so that an interrupted run keeps the app lock, and the profile that leads to a retry.

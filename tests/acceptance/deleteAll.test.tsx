@@ -41,7 +41,9 @@ describe('with a marker typed into every form', () => {
     const environment = await createTestEnvironment('trial');
     const { fakes, listRows } = environment;
     const takeSnapshot = () => ({
-      markedTables: TABLE_NAMES.filter((table) => JSON.stringify(listRows(table)).includes(MARKER)),
+      unmarkedTables: TABLE_NAMES.filter(
+        (table) => !JSON.stringify(listRows(table)).includes(MARKER),
+      ),
       filledTables: TABLE_NAMES.filter((table) => listRows(table).length > 0),
       markerLocations: listMarkerLocations(environment),
       ...fakes.notifier.state.getState(),
@@ -57,8 +59,12 @@ describe('with a marker typed into every form', () => {
     after = takeSnapshot();
   });
 
-  it('starts with the marker in every table', () => {
-    expect(before.markedTables).toEqual(TABLE_NAMES);
+  it('starts with rows in every table', () => {
+    expect(before.filledTables).toEqual(TABLE_NAMES);
+  });
+
+  it('starts with the marker in every table that holds typed text', () => {
+    expect(before.unmarkedTables).toEqual(['article_reads']);
   });
 
   it('starts with the marker in every location except notifications', () => {
@@ -104,6 +110,14 @@ it.each([
   await runAndFlush(() => router.navigate(route));
 
   expect(screen.getByRole('heading', { name: emptyTitle })).toBeVisible();
+});
+
+it('check 11: no check-in is counted', async () => {
+  await renderAfterDeleteAll();
+
+  await completeOnboarding();
+
+  expect(screen.getByText('Any day you check in counts')).toBeVisible();
 });
 
 it('check 11: Patterns is locked', async () => {

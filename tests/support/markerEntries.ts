@@ -78,11 +78,13 @@ export async function enterMarkerInEveryForm(environment: TestEnvironment) {
   await savePhotoReceipt(environment);
   await submitForm('/evidence/new', ['What are you afraid will happen?'], 'Save prediction');
   await submitForm('/drawer/new', [/^Who it’s for/, 'Your message'], 'Park it');
+  await pressControl(/^20 minutes/);
   await submitForm('/slips/new', [/^I give myself permission/], 'Save slip');
   await submitForm(`/plans/${STARTER_PLANS.tone.id}/edit`, ['Step 1'], 'Save plan');
   await submitForm('/safety-plan/personal_contacts', ['Name 1', 'Phone number 1'], 'Save');
   await submitForm('/settings/profile/copingStatement', ['A line to yourself'], 'Save');
   await signIn(environment);
+  await openRoute('/article/getting-help');
 
   // This text stays unsaved.
   await openRoute('/drawer/new');
