@@ -20,8 +20,7 @@ export function getDefusionClosing(believability: number | null): {
   if (believability !== null && believability >= HIGH_BELIEVABILITY) {
     return {
       title: 'Some thoughts stick',
-      message:
-        'You didn’t do it wrong. It can feel true, and your next move is still yours.',
+      message: 'You didn’t do it wrong. It can feel true, and your next move is still yours.',
     };
   }
   return {

@@ -24,4 +24,3 @@ export function RoundScene({ size, skyColor, children }: RoundSceneProps): React
     </Svg>
   );
 }
-

@@ -6,7 +6,6 @@ import Animated, {
   interpolate,
   ReduceMotion,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -15,6 +14,7 @@ import { RingedCircle } from '@/components/ui/Circle';
 import { RADIUS } from '@/constants/layout';
 import { PULSE_INTERVAL_MS, REPETITION_DURATION_MS } from '@/domain/defusion';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import type { StepTimer } from '@/hooks/useStepTimer';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -34,7 +34,7 @@ export function FadingWord({
 }: FadingWordProps): ReactElement {
   const theme = useTheme();
   const ringSize = useIsCompactLayout() ? 230 : 330;
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const progress = useSharedValue(0);
 
   useEffect(() => {
@@ -56,7 +56,9 @@ export function FadingWord({
       transform: [{ scale: isMotionReduced ? 1 : interpolate(pulseProgress, [0, 1], [0.8, 1]) }],
     };
   });
-  const sunStyle = useAnimatedStyle(() => ({ opacity: interpolate(progress.get(), [0, 0.5, 1], [0, 1, 1]) }));
+  const sunStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(progress.get(), [0, 0.5, 1], [0, 1, 1]),
+  }));
   const wordStyle = useAnimatedStyle(() => {
     const motionProgress = isMotionReduced ? 0 : progress.get();
     return {

@@ -27,5 +27,11 @@ export function SelectedWord({ word }: SelectedWordProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cloud: { width: 280, height: 168, justifyContent: 'center', paddingTop: 46, paddingHorizontal: SPACING.card },
+  cloud: {
+    width: 280,
+    height: 168,
+    justifyContent: 'center',
+    paddingTop: 46,
+    paddingHorizontal: SPACING.card,
+  },
 });
