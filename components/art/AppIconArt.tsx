@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { Circle, Path, Rect, Svg } from 'react-native-svg';
+import { Path, Rect, Svg } from 'react-native-svg';
+
+import { Sun } from './Sun';
 
 interface AppIconArtProps {
   size: number;
@@ -9,9 +11,7 @@ export function AppIconArt({ size }: AppIconArtProps): ReactElement {
   return (
     <Svg width={size} height={size} viewBox="0 0 200 200" aria-hidden>
       <Rect width={200} height={200} fill="#24384D" />
-      <Circle cx={100} cy={98} r={79.8} fill="#FFC48C" opacity={0.07} />
-      <Circle cx={100} cy={98} r={59.64} fill="#FFC48C" opacity={0.13} />
-      <Circle cx={100} cy={98} r={42} fill="#FFC48C" />
+<Sun x={100} y={98} radius={42} />
       <Path d="M0 122q50 -22 100 0t100 0V200H0z" fill="#2F7F7C" />
       <Path d="M-100 154q50 -20 100 0t100 0t100 0V200H-100z" fill="#7CC7B2" />
     </Svg>

@@ -1,5 +1,8 @@
-import { useId, type ReactElement } from 'react';
-import { Circle, ClipPath, Defs, G, Path, Rect, Svg } from 'react-native-svg';
+import type { ReactElement } from 'react';
+import { Circle, Path } from 'react-native-svg';
+
+import { Sun } from './Sun';
+import { RoundScene } from './RoundScene';
 
 import { Sailboat } from './Sailboat';
 
@@ -8,27 +11,16 @@ interface CalmSeaArtProps {
 }
 
 export function CalmSeaArt({ size }: CalmSeaArtProps): ReactElement {
-  const clipId = useId();
   return (
-    <Svg width={size} height={size} viewBox="0 0 200 200" aria-hidden>
-      <Defs>
-        <ClipPath id={clipId}>
-          <Circle cx={100} cy={100} r={100} />
-        </ClipPath>
-      </Defs>
-      <G clipPath={`url(#${clipId})`}>
-        <Rect width={200} height={200} fill="#2E4A66" />
+    <RoundScene size={size} skyColor="#2E4A66">
         <Circle cx={44} cy={50} r={1.3} fill="#FFFFFF" opacity={0.6} />
         <Circle cx={150} cy={38} r={1} fill="#FFFFFF" opacity={0.6} />
         <Circle cx={168} cy={74} r={1.3} fill="#FFFFFF" opacity={0.6} />
-        <Circle cx={84} cy={112} r={72.2} fill="#FFC48C" opacity={0.07} />
-        <Circle cx={84} cy={112} r={54} fill="#FFC48C" opacity={0.13} />
-        <Circle cx={84} cy={112} r={38} fill="#FFC48C" />
+<Sun x={84} y={112} radius={38} />
         <Path d="M-20 128q32.5 -6 65 0t65 0t65 0t65 0V200H-20z" fill="#3B6480" />
         <Sailboat transform="translate(122 138) scale(0.72)" />
         <Path d="M-80 147q37.5 -6 75 0t75 0t75 0t75 0V200H-80z" fill="#2F7F7C" />
         <Path d="M-10 170q42.5 -7 85 0t85 0t85 0V200H-10z" fill="#7CC7B2" />
-      </G>
-    </Svg>
+      </RoundScene>
   );
 }

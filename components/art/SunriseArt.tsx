@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Circle, Path, Svg } from 'react-native-svg';
 
+import { Sun } from './Sun';
+
 import { useTheme } from '@/hooks/useTheme';
 
 import { Sailboat } from './Sailboat';
@@ -23,9 +25,7 @@ export function SunriseArt(): ReactElement {
       <Circle cx={330} cy={110} r={1.5} fill="#FFFFFF" opacity={0.6} />
       <Circle cx={358} cy={44} r={1} fill="#FFFFFF" opacity={0.6} />
       <Circle cx={28} cy={170} r={1} fill="#FFFFFF" opacity={0.6} />
-      <Circle cx={195} cy={250} r={159.6} fill="#FFC48C" opacity={0.07} />
-      <Circle cx={195} cy={250} r={119.28} fill="#FFC48C" opacity={0.13} />
-      <Circle cx={195} cy={250} r={84} fill="#FFC48C" />
+<Sun x={195} y={250} radius={84} />
       <Path d="M-40 274q55 -16 110 0t110 0t110 0t110 0V400H-40z" fill="#3B6480" />
       <Sailboat transform="translate(250 296) scale(1.1)" />
       <Path d="M-150 308q65 -18 130 0t130 0t130 0t130 0t130 0V400H-150z" fill="#2F7F7C" />
