@@ -4,11 +4,21 @@ import { BUNDLE_ID } from '@/contract/products';
 import { BACKUP_RULE_FILES } from '@/plugins/withBackupRules';
 
 function runExpoConfig(type: string, apiUrl: string) {
-  return spawnSync(process.execPath, [require.resolve('expo/bin/cli'), 'config', '--type', type, '--json'], {
-    cwd: __dirname,
-    encoding: 'utf8',
-    env: { ...process.env, EXPO_NO_DOTENV: '1', EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: apiUrl },
-  });
+  return spawnSync(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'config', '--type', type, '--json'],
+    {
+      cwd: __dirname,
+      encoding: 'utf8',
+      env: {
+        ...process.env,
+        EXPO_NO_DOTENV: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_OFFLINE: '1',
+        EXPO_PUBLIC_API_URL: apiUrl,
+      },
+    },
+  );
 }
 
 const config = JSON.parse(runExpoConfig('introspect', '').stdout);
@@ -28,12 +38,17 @@ describe('EXPO_PUBLIC_API_URL', () => {
     expect(runExpoConfig('public', apiUrl).status).toBe(0);
   });
 
-  it.each(['http://api.example.com', 'api.example.com', 'https://:443'])('rejects "%s"', (apiUrl) => {
-    expect(runExpoConfig('public', apiUrl)).toMatchObject({
-      status: 1,
-      stderr: expect.stringContaining(`EXPO_PUBLIC_API_URL must be an https URL or unset, got "${apiUrl}"`),
-    });
-  });
+  it.each(['http://api.example.com', 'api.example.com', 'https://:443'])(
+    'rejects "%s"',
+    (apiUrl) => {
+      expect(runExpoConfig('public', apiUrl)).toMatchObject({
+        status: 1,
+        stderr: expect.stringContaining(
+          `EXPO_PUBLIC_API_URL must be an https URL or unset, got "${apiUrl}"`,
+        ),
+      });
+    },
+  );
 });
 
 it('uses the bundle id that the server verifies', () => {
@@ -46,16 +61,22 @@ it('disables the sitemap route', () => {
 
 describe('iOS', () => {
   it('has no entitlement but the App Group of the widget', () => {
-    expect(entitlements).toEqual({ 'com.apple.security.application-groups': ['group.app.leeward'] });
+    expect(entitlements).toEqual({
+      'com.apple.security.application-groups': ['group.app.leeward'],
+    });
   });
 
   it('has a purpose text of its own for each permission', () => {
-    const purposeTexts = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
+    const purposeTexts = Object.entries(infoPlist).filter(([key]) =>
+      key.endsWith('UsageDescription'),
+    );
 
     expect(Object.fromEntries(purposeTexts)).toEqual({
-      NSCameraUsageDescription: 'Leeward doesn’t take photos. It only saves ones you choose for a Receipt.',
+      NSCameraUsageDescription:
+        'Leeward doesn’t take photos. It only saves ones you choose for a Receipt.',
       NSFaceIDUsageDescription: 'Leeward uses Face ID to unlock your entries when app lock is on.',
-      NSPhotoLibraryUsageDescription: 'Leeward saves the photo you choose with a Receipt, on this phone only.',
+      NSPhotoLibraryUsageDescription:
+        'Leeward saves the photo you choose with a Receipt, on this phone only.',
     });
   });
 
@@ -63,7 +84,9 @@ describe('iOS', () => {
     expect(infoPlist.UIApplicationSceneManifest).toMatchObject({
       UIApplicationSupportsMultipleScenes: false,
       UISceneConfigurations: {
-        UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+        UIWindowSceneSessionRoleApplication: [
+          { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+        ],
       },
     });
   });
@@ -93,7 +116,8 @@ describe('iOS', () => {
 });
 
 describe('Android', () => {
-  const extractionRules = BACKUP_RULE_FILES['xml/data_extraction_rules.xml']['data-extraction-rules'];
+  const extractionRules =
+    BACKUP_RULE_FILES['xml/data_extraction_rules.xml']['data-extraction-rules'];
 
   it('requests only the permissions that it uses', () => {
     expect(listPermissions()).toEqual(['INTERNET', 'USE_BIOMETRIC', 'USE_FINGERPRINT', 'VIBRATE']);

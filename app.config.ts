@@ -142,9 +142,7 @@ const config: ExpoConfig = {
     [
       'react-native-android-widget',
       {
-        fonts: [
-          './node_modules/@expo-google-fonts/fraunces/600SemiBold/Fraunces_600SemiBold.ttf',
-        ],
+        fonts: ['./node_modules/@expo-google-fonts/fraunces/600SemiBold/Fraunces_600SemiBold.ttf'],
         widgets: [
           {
             name: 'SosWidget',

@@ -11,5 +11,8 @@ it.each([
   ['4-7-8', 3, 4, 76_000],
   ['4-7-8', 5, 4, 76_000],
 ])('%s for %i min is %i breaths in %i ms', (paceId, sessionMinutes, breathCount, durationMs) => {
-  expect(buildBreathingSession({ paceId, sessionMinutes })).toMatchObject({ breathCount, durationMs });
+  expect(buildBreathingSession({ paceId, sessionMinutes })).toMatchObject({
+    breathCount,
+    durationMs,
+  });
 });

@@ -7,7 +7,7 @@ describe('splitWords', () => {
     ['I am a burden.', ['I', 'am', 'a', 'burden']],
     ['Useless!!!', ['Useless']],
     ['lazy,stupid...again—why?', ['lazy', 'stupid', 'again', 'why']],
-    ['“weird” (really) \'odd\'', ['weird', 'really', 'odd']],
+    ["“weird” (really) 'odd'", ['weird', 'really', 'odd']],
     ["I’m self-centered, can't stop", ['I’m', 'self-centered', "can't", 'stop']],
     ['*so* f**king late', ['so', 'f**king', 'late']],
     ['late at 3:30', ['late', 'at', '3:30']],

@@ -6,6 +6,9 @@ import { ignoreRejection } from '@/utils/promises';
 /** Reads the setting on mount. Reanimated's useReducedMotion reads it only at startup. */
 export function useIsMotionReduced(): boolean {
   const [isMotionReduced, setIsMotionReduced] = useState(false);
-  useEffect(() => ignoreRejection(AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced)), []);
+  useEffect(
+    () => ignoreRejection(AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced)),
+    [],
+  );
   return isMotionReduced;
 }

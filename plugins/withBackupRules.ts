@@ -22,7 +22,9 @@ export const BACKUP_RULE_FILES = {
   // Android 9 to 11.
   'xml-v28/backup_rules.xml': {
     'full-backup-content': {
-      include: TRANSFERRED_PATHS.map((attributes) => ({ $: { ...attributes, requireFlags: 'deviceToDeviceTransfer' } })),
+      include: TRANSFERRED_PATHS.map((attributes) => ({
+        $: { ...attributes, requireFlags: 'deviceToDeviceTransfer' },
+      })),
     },
   },
   // Android 7 and 8 have no rule for device transfer alone.

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { Circle, Path, Svg } from 'react-native-svg';
 
-import { Sun } from './Sun';
-
 import { useTheme } from '@/hooks/useTheme';
 
 import { Sailboat } from './Sailboat';
+import { Sun } from './Sun';
 
 /** Fills its parent, which must have a size. */
 export function SunriseArt(): ReactElement {
@@ -25,7 +24,7 @@ export function SunriseArt(): ReactElement {
       <Circle cx={330} cy={110} r={1.5} fill="#FFFFFF" opacity={0.6} />
       <Circle cx={358} cy={44} r={1} fill="#FFFFFF" opacity={0.6} />
       <Circle cx={28} cy={170} r={1} fill="#FFFFFF" opacity={0.6} />
-<Sun x={195} y={250} radius={84} />
+      <Sun x={195} y={250} radius={84} />
       <Path d="M-40 274q55 -16 110 0t110 0t110 0t110 0V400H-40z" fill="#3B6480" />
       <Sailboat transform="translate(250 296) scale(1.1)" />
       <Path d="M-150 308q65 -18 130 0t130 0t130 0t130 0t130 0V400H-150z" fill="#2F7F7C" />

@@ -93,9 +93,7 @@ export function CheckInSheet({ checkIn, onClose }: CheckInSheetProps): ReactElem
           />
         </>
       ) : null}
-      {step === 'discard' ? (
-        <DiscardActions onKeep={handleClose} onDiscard={onClose} />
-      ) : null}
+      {step === 'discard' ? <DiscardActions onKeep={handleClose} onDiscard={onClose} /> : null}
       {step === 'delete' ? (
         <DeleteActions
           confirmLabel="Delete check-in"

@@ -52,7 +52,11 @@ export function EvidenceCard({
       <Divider />
       <View style={styles.statusRow}>
         {outcome === null ? (
-          <Badge label={formatWaitingStatus(followUp, now)} icon="time-outline" tint={isFollowUpDue(followUp, now) ? 'blue' : undefined} />
+          <Badge
+            label={formatWaitingStatus(followUp, now)}
+            icon="time-outline"
+            tint={isFollowUpDue(followUp, now) ? 'blue' : undefined}
+          />
         ) : (
           <Badge label={OUTCOME_CONTENT[outcome].badgeLabel} tint={OUTCOME_CONTENT[outcome].tint} />
         )}

@@ -58,7 +58,11 @@ export function EvidenceSection(): ReactElement {
       <PagedListView
         list={followUps}
         renderItem={renderFollowUp}
-        header={hasItems && countAnswers(outcomeCounts) > 0 ? <FearAccuracyCard outcomeCounts={outcomeCounts} /> : null}
+        header={
+          hasItems && countAnswers(outcomeCounts) > 0 ? (
+            <FearAccuracyCard outcomeCounts={outcomeCounts} />
+          ) : null
+        }
         footer={hasItems && !canCreate ? <PredictionOffer /> : null}
         emptyState={
           <EmptyState

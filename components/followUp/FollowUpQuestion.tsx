@@ -61,21 +61,21 @@ export function FollowUpQuestion({ followUp, onAnswered }: FollowUpQuestionProps
 
   // On a short screen these scroll with the content, so that all three answers stay visible.
   const postponeButtons = canPostpone ? (
-            <ButtonRow>
-              <Button
-                label="Don’t know yet"
-                variant="text"
-                isCompact
-                onPress={() => postponement.run('snooze')}
-              />
-              <Button
-                label="Not now"
-                variant="text"
-                isCompact
-                onPress={() => postponement.run('dismiss')}
-              />
-            </ButtonRow>
-          ) : null;
+    <ButtonRow>
+      <Button
+        label="Don’t know yet"
+        variant="text"
+        isCompact
+        onPress={() => postponement.run('snooze')}
+      />
+      <Button
+        label="Not now"
+        variant="text"
+        isCompact
+        onPress={() => postponement.run('dismiss')}
+      />
+    </ButtonRow>
+  ) : null;
 
   return (
     <Screen
@@ -102,7 +102,7 @@ export function FollowUpQuestion({ followUp, onAnswered }: FollowUpQuestionProps
         What actually happened?
       </AppText>
       <OutcomeFields values={values} onChange={(changes) => setValues({ ...values, ...changes })} />
-{isShortScreen ? postponeButtons : null}
+      {isShortScreen ? postponeButtons : null}
       <DiscardSheet guard={guard} />
     </Screen>
   );

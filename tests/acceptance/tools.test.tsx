@@ -1,6 +1,15 @@
 import { screen } from 'expo-router/testing-library';
 
-import { launchApp, pressAnswer, pressControl, relaunchApp, renderApp, runAndFlush, setSwitch, typeText } from '../support/app';
+import {
+  launchApp,
+  pressAnswer,
+  pressControl,
+  relaunchApp,
+  renderApp,
+  runAndFlush,
+  setSwitch,
+  typeText,
+} from '../support/app';
 import { getStepHeading } from '../support/exercises';
 import { completeSos } from '../support/sos';
 import { createTestEnvironment } from '../support/testEnvironment';
@@ -33,7 +42,10 @@ describe('with an expired entitlement', () => {
     await pressControl('Park it');
     await pressAnswer(/^20 minutes/);
 
-    expect(listRows('drafts').at(-1)).toMatchObject({ body: 'You could have told me first', state: 'parked' });
+    expect(listRows('drafts').at(-1)).toMatchObject({
+      body: 'You could have told me first',
+      state: 'parked',
+    });
   });
 });
 

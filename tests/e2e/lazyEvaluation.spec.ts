@@ -21,7 +21,9 @@ async function listEvaluatedLibraries(page, runScenario) {
       .filter(({ count, startOffset }) => count > 0 && source.startsWith('__d(', startOffset - 4))
       .map(({ startOffset, endOffset }) => source.slice(startOffset, endOffset)),
   );
-  return Object.keys(LIBRARY_MARKERS).filter((name) => evaluatedModules.some((code) => code.includes(LIBRARY_MARKERS[name])));
+  return Object.keys(LIBRARY_MARKERS).filter((name) =>
+    evaluatedModules.some((code) => code.includes(LIBRARY_MARKERS[name])),
+  );
 }
 
 test('no optional library is evaluated before the first SOS step', async ({ app, page }) => {

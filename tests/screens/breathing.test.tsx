@@ -1,7 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
 import { advanceTimers, pressAnswer, pressControl, relaunchApp, renderApp } from '../support/app';
-import { advanceTimersInBackground, expectExitControls, getStepHeading } from '../support/exercises';
+import {
+  advanceTimersInBackground,
+  expectExitControls,
+  getStepHeading,
+} from '../support/exercises';
 
 async function startSession(paceName = /^4-6/) {
   const environment = await renderApp('onboarded', '/breathing');

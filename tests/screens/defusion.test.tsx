@@ -2,8 +2,22 @@ import { screen } from 'expo-router/testing-library';
 
 import { MINUTE_MS } from '@/constants/time';
 
-import { advanceTimers, backgroundApp, pressAnswer, pressControl, relaunchApp, renderApp, runAndFlush, setSwitch, typeText } from '../support/app';
-import { advanceTimersInBackground, expectExitControls, getStepHeading } from '../support/exercises';
+import {
+  advanceTimers,
+  backgroundApp,
+  pressAnswer,
+  pressControl,
+  relaunchApp,
+  renderApp,
+  runAndFlush,
+  setSwitch,
+  typeText,
+} from '../support/app';
+import {
+  advanceTimersInBackground,
+  expectExitControls,
+  getStepHeading,
+} from '../support/exercises';
 
 const THOUGHT = 'I’m a “burden”, honestly.';
 const RATING_HEADING = 'How believable is it right now?';
@@ -157,7 +171,16 @@ it('stores nothing', async () => {
 it('has the exit controls on each step', async () => {
   await renderApp('onboarded', '/defusion');
   await typeText('The thought', THOUGHT);
-  const controls = [['Continue'], ['Continue'], ['burden', 'radio'], ['That’s the one'], [/^Repeat it/], ['Next'], ['Skip'], ['Done']];
+  const controls = [
+    ['Continue'],
+    ['Continue'],
+    ['burden', 'radio'],
+    ['That’s the one'],
+    [/^Repeat it/],
+    ['Next'],
+    ['Skip'],
+    ['Done'],
+  ];
 
   for (const [name, role] of controls) {
     expectExitControls();

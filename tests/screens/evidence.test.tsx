@@ -59,15 +59,18 @@ describe('new prediction', () => {
   it.each([
     [4, 0],
     [5, 1],
-  ])('due in 5 days: after %i days, Home has %i follow-up cards', async (dayCount, expectedCount) => {
-    const environment = await renderTypedPrediction();
-    await typeText('Day to check', '2027-01-13');
-    await pressControl('Save prediction');
+  ])(
+    'due in 5 days: after %i days, Home has %i follow-up cards',
+    async (dayCount, expectedCount) => {
+      const environment = await renderTypedPrediction();
+      await typeText('Day to check', '2027-01-13');
+      await pressControl('Save prediction');
 
-    await advanceClock(environment, dayCount * DAY_MS);
+      await advanceClock(environment, dayCount * DAY_MS);
 
-    expect(screen.queryAllByRole('button', { name: FOLLOW_UP_CARD })).toHaveLength(expectedCount);
-  });
+      expect(screen.queryAllByRole('button', { name: FOLLOW_UP_CARD })).toHaveLength(expectedCount);
+    },
+  );
 
   it('saves an outcome that is already known', async () => {
     const { listRows } = await renderTypedPrediction();

@@ -8,7 +8,8 @@ import { launchApp, pressControl } from '../support/app';
 import { createTestEnvironment } from '../support/testEnvironment';
 
 const EXERCISE_ROUTES = ['/sos', '/breathing', '/defusion', '/skill/[id]', '/onboarding/breath'];
-const SAMPLE_TEXT_PATTERN = /Maya|my manager|Eat something\. Decide|hard days lighter|someone else\.|my slides|birthday dinner|reply tomorrow|18 episodes/;
+const SAMPLE_TEXT_PATTERN =
+  /Maya|my manager|Eat something\. Decide|hard days lighter|someone else\.|my slides|birthday dinner|reply tomorrow|18 episodes/;
 
 const ROUTES = readdirSync('app', { recursive: true })
   .filter((file) => /\.tsx$/.test(file) && !/_layout|\+/.test(file))
@@ -34,19 +35,22 @@ function buildUrl(route, { listRows }) {
   return route.replace(/\[\w+\]/, parameterByDirectory[route.split('/')[1]]);
 }
 
-it.each(ROUTES.filter((route) => !EXERCISE_ROUTES.includes(route)))('%s reaches SOS in one tap', async (route) => {
-  const environment = await createTestEnvironment('sample');
-  if (route.startsWith('/onboarding')) {
-    environment.keyValueEntries.delete('leeward.profile');
-  }
-  const url = buildUrl(route, environment);
-  await launchApp(environment, url);
-  expect(screen).toHavePathname(url);
+it.each(ROUTES.filter((route) => !EXERCISE_ROUTES.includes(route)))(
+  '%s reaches SOS in one tap',
+  async (route) => {
+    const environment = await createTestEnvironment('sample');
+    if (route.startsWith('/onboarding')) {
+      environment.keyValueEntries.delete('leeward.profile');
+    }
+    const url = buildUrl(route, environment);
+    await launchApp(environment, url);
+    expect(screen).toHavePathname(url);
 
-  await pressControl(/^SOS($|\.| ·)/);
+    await pressControl(/^SOS($|\.| ·)/);
 
-  expect(screen).toHavePathname('/sos');
-});
+    expect(screen).toHavePathname('/sos');
+  },
+);
 
 it.each(ROUTES)('%s shows no entry while the app is locked', async (route) => {
   const environment = await createTestEnvironment('sample');
@@ -54,5 +58,8 @@ it.each(ROUTES)('%s shows no entry while the app is locked', async (route) => {
 
   await launchApp(environment, buildUrl(route, environment));
 
-  expect([...screen.queryAllByText(SAMPLE_TEXT_PATTERN), ...screen.queryAllByDisplayValue(SAMPLE_TEXT_PATTERN)]).toEqual([]);
+  expect([
+    ...screen.queryAllByText(SAMPLE_TEXT_PATTERN),
+    ...screen.queryAllByDisplayValue(SAMPLE_TEXT_PATTERN),
+  ]).toEqual([]);
 });

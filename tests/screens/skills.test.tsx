@@ -1,7 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
 import { advanceTimers, pressAnswer, pressControl, renderApp, runAndFlush } from '../support/app';
-import { advanceTimersInBackground, expectExitControls, getStepHeading } from '../support/exercises';
+import {
+  advanceTimersInBackground,
+  expectExitControls,
+  getStepHeading,
+} from '../support/exercises';
 
 async function startSkill(skillId: string, startLabel = 'Start') {
   const environment = await renderApp('onboarded', `/skill/${skillId}`);
@@ -27,7 +31,12 @@ describe.each([
   });
 
   it('has the exit controls on each step', async () => {
-    const buttonNames = [/^(Start|Include cold and exercise)$/, ...Array(stepCount - 1).fill('Next'), 'Finish', 'Done'];
+    const buttonNames = [
+      /^(Start|Include cold and exercise)$/,
+      ...Array(stepCount - 1).fill('Next'),
+      'Finish',
+      'Done',
+    ];
 
     for (const name of buttonNames) {
       expectExitControls();
@@ -117,7 +126,9 @@ describe('with a screen reader', () => {
     await pressControl('Resume');
     await advanceTimers(1000);
 
-    expect(deviceState.getState().announcements).toEqual(['That’s long enough. Move on when you’re ready.']);
+    expect(deviceState.getState().announcements).toEqual([
+      'That’s long enough. Move on when you’re ready.',
+    ]);
   });
 });
 

@@ -14,4 +14,3 @@ export async function parkDraft({
   await pressControl('Park it');
   await pressControl(cooldown);
 }
-
