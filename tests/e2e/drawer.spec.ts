@@ -17,11 +17,13 @@ test('keeps the last of 40 lines visible above the keyboard', async ({ app }) =>
   const input = app.getControl('Your message', 'textbox');
 
   const hiddenTextHeight = await input.evaluate((element) => {
-    const paddingBottom = parseFloat(getComputedStyle(element).paddingBottom);
-    return element.scrollHeight - paddingBottom - element.scrollTop - element.clientHeight;
+    const { paddingBottom, lineHeight, fontSize } = getComputedStyle(element);
+    const halfLeading = (parseFloat(lineHeight) - parseFloat(fontSize)) / 2;
+    const textBottom = element.scrollHeight - parseFloat(paddingBottom) - halfLeading;
+    return textBottom - element.scrollTop - element.clientHeight;
   });
 
-  expect(hiddenTextHeight).toBeLessThanOrEqual(1);
+  expect(hiddenTextHeight).toBeLessThanOrEqual(0);
   await expect(input).toBeInViewport({ ratio: 1 });
 });
 

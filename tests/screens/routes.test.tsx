@@ -1,10 +1,11 @@
 import { readdirSync } from 'node:fs';
 
+import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
 import { ARTICLES } from '@/content/articleCatalog';
 
-import { launchApp, pressControl } from '../support/app';
+import { launchApp, pressControl, runAndFlush } from '../support/app';
 import { createTestEnvironment } from '../support/testEnvironment';
 
 const EXERCISE_ROUTES = ['/sos', '/breathing', '/defusion', '/skill/[id]', '/onboarding/breath'];
@@ -43,7 +44,8 @@ it.each(ROUTES.filter((route) => !EXERCISE_ROUTES.includes(route)))(
       environment.keyValueEntries.delete('leeward.profile');
     }
     const url = buildUrl(route, environment);
-    await launchApp(environment, url);
+    await launchApp(environment);
+    await runAndFlush(() => router.navigate(url));
     expect(screen).toHavePathname(url);
 
     await pressControl(/^SOS($|\.| ·)/);

@@ -77,7 +77,7 @@ export async function enterMarkerInEveryForm(environment: TestEnvironment) {
   await saveFearThroughSos(MARKER);
   await savePhotoReceipt(environment);
   await submitForm('/evidence/new', ['What are you afraid will happen?'], 'Save prediction');
-  await submitForm('/drawer/new', [/^Who it’s for/, 'Your message'], 'Park it');
+  await submitForm('/drawer/new', ['To (optional)', 'Your message'], 'Park it');
   await pressControl(/^20 minutes/);
   await submitForm('/slips/new', [/^I give myself permission/], 'Save slip');
   await submitForm(`/plans/${STARTER_PLANS.tone.id}/edit`, ['Step 1'], 'Save plan');
