@@ -10,9 +10,9 @@ interface UnsavedFormResult<Values> {
   values: Values;
   updateValues: (changes: Partial<Values>) => void;
   /** Removes the stored copy after the real save. */
-  eraseStoredValues: () => void;
+  deleteStoredValues: () => void;
   /** Removes discarded input, also from the bytes of the database file. */
-  discardStoredValues: () => void;
+  eraseStoredValues: () => void;
 }
 
 /**
@@ -51,7 +51,7 @@ export function useUnsavedForm<Values extends object>(
       setValues(nextValues);
       ignoreRejection(writeValues(form.id, nextValues));
     },
-    eraseStoredValues: () => ignoreRejection(deleteValues(form.id)),
-    discardStoredValues: () => ignoreRejection(eraseValues(form.id)),
+    deleteStoredValues: () => ignoreRejection(deleteValues(form.id)),
+    eraseStoredValues: () => ignoreRejection(eraseValues(form.id)),
   };
 }

@@ -24,7 +24,6 @@ import {
 import type { EpisodeDetail, LabeledEpisode } from '@/types/journal';
 import type { PagedList, Resource } from '@/types/resource';
 import type { Trigger } from '@/types/trigger';
-import { FEAR_FORM } from '@/types/unsavedForm';
 import { trimToNull } from '@/utils/text';
 
 import type { FeatureDependencies } from './featureDependencies';
@@ -45,9 +44,9 @@ export interface EpisodeState {
   loadCustomTriggers: () => Promise<void>;
   loadUnsavedFear: () => Promise<void>;
   findEpisodeDetail: (id: string) => Promise<EpisodeDetail | null>;
-  /** Also erases the unsaved copy of the form, in the same transaction. */
+  /** Also deletes the unsaved copy of the form, in the same transaction. */
   saveQuickLog: (id: string, values: ValidQuickLogValues) => Promise<void>;
-  /** Also erases the unsaved copy of the form, in the same transaction. */
+  /** Also deletes the unsaved copy of the form, in the same transaction. */
   saveFearedOutcome: (id: string, text: string) => Promise<void>;
   removeFearedOutcome: (id: string) => Promise<void>;
   editEpisode: (id: string, values: EpisodeFormValues) => Promise<void>;
@@ -112,10 +111,9 @@ export function createEpisodeStore({
       },
 
       saveFearedOutcome: (id, text) =>
-        database.write(async (connection) => {
-          await updateEpisode(connection, id, (episode) => applyFearedOutcome(episode, text));
-          await deleteUnsavedForm(connection, FEAR_FORM.id);
-        }),
+        database.write((connection) =>
+          updateEpisode(connection, id, (episode) => applyFearedOutcome(episode, text)),
+        ),
 
       removeFearedOutcome: (id) =>
         database.erase((connection) =>

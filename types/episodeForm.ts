@@ -23,6 +23,13 @@ export const QUICK_LOG_FORM: UnsavedForm<QuickLogValues> = {
   initialValues: { category: null, intensityBefore: null, triggerId: null, note: '' },
 };
 
+export const fearValuesSchema = z.object({ text: z.string() });
+
+/** Each episode has its own form, so that a fear is never restored into a later episode. */
+export function createFearForm(episodeId: string): UnsavedForm<z.infer<typeof fearValuesSchema>> {
+  return { id: episodeId, schema: fearValuesSchema, initialValues: { text: '' } };
+}
+
 export interface EpisodeFormValues extends Pick<
   Episode,
   'category' | 'triggerId' | 'intensityBefore' | 'intensityAfter'

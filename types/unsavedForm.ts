@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 /** Describes a form whose input survives a killed process. */
 export interface UnsavedForm<Values> {
@@ -7,9 +7,3 @@ export interface UnsavedForm<Values> {
   schema: z.ZodType<Values>;
   initialValues: Values;
 }
-
-export const FEAR_FORM: UnsavedForm<{ episodeId: string | null; text: string }> = {
-  id: 'fear',
-  schema: z.object({ episodeId: z.string().nullable(), text: z.string() }),
-  initialValues: { episodeId: null, text: '' },
-};

@@ -40,11 +40,6 @@ export default function QuickLogScreen(): ReactElement {
     }
   });
 
-  function handleDiscard(): void {
-    eraseStoredValues();
-    guard.confirmLeave();
-  }
-
   return (
     <Screen
       header={<Header title="Quick Log" leading="close" />}
@@ -83,7 +78,7 @@ export default function QuickLogScreen(): ReactElement {
         value={values.note}
         onChangeText={(note) => updateValues({ note })}
       />
-      <DiscardSheet guard={{ ...guard, confirmLeave: handleDiscard }} />
+      <DiscardSheet guard={guard} onDiscard={eraseStoredValues} />
     </Screen>
   );
 }

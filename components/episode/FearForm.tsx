@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CalmSeaArt } from '@/components/art/CalmSeaArt';
@@ -18,7 +18,7 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useUnsavedForm } from '@/hooks/useUnsavedForm';
-import { FEAR_FORM } from '@/types/unsavedForm';
+import { createFearForm } from '@/types/episodeForm';
 import { goBack } from '@/utils/navigation';
 import { isWithinLimit, trimToNull } from '@/utils/text';
 
@@ -31,7 +31,8 @@ export function FearForm({ episodeId }: FearFormProps): ReactElement {
   const saveFearedOutcome = useAppStore('episode', (state) => state.saveFearedOutcome);
   const isCompactLayout = useIsCompactLayout();
   const canAnswer = useAnswerGuard(episodeId);
-  const { values, updateValues, eraseStoredValues } = useUnsavedForm(FEAR_FORM);
+  const form = useMemo(() => createFearForm(episodeId), [episodeId]);
+  const { values, updateValues, eraseStoredValues } = useUnsavedForm(form);
   const hasText = trimToNull(values.text) !== null;
   const guard = useLeaveGuard(hasText);
 
@@ -45,11 +46,6 @@ export function FearForm({ episodeId }: FearFormProps): ReactElement {
     guard.allowLeave();
     goBack();
   });
-
-  function handleDiscard(): void {
-    eraseStoredValues();
-    guard.confirmLeave();
-  }
 
   return (
     <Screen
@@ -73,8 +69,8 @@ export function FearForm({ episodeId }: FearFormProps): ReactElement {
         </FocusedHeading>
         <Badge label="Episode saved" tint="green" icon="checkmark" />
       </View>
-      <FearQuestion text={values.text} onChangeText={(text) => updateValues({ episodeId, text })} />
-      <DiscardSheet guard={{ ...guard, confirmLeave: handleDiscard }} />
+      <FearQuestion text={values.text} onChangeText={(text) => updateValues({ text })} />
+      <DiscardSheet guard={guard} onDiscard={eraseStoredValues} />
     </Screen>
   );
 }

@@ -80,11 +80,6 @@ export function ReceiptForm({ receipt, isNew = false }: ReceiptFormProps): React
     showSnackbar(SAVE_MESSAGES[result]);
   });
 
-  function handleDiscard(): void {
-    eraseStoredValues();
-    guard.confirmLeave();
-  }
-
   const header = <Header title={isNew ? 'New Receipt' : 'Edit Receipt'} leading="close" />;
 
   // Input that began with access can be saved without it.
@@ -132,7 +127,7 @@ export function ReceiptForm({ receipt, isNew = false }: ReceiptFormProps): React
         style={{ fontFamily, fontSize }}
       />
       <PhotoField field={photoField} />
-      <DiscardSheet guard={{ ...guard, confirmLeave: handleDiscard }} />
+      <DiscardSheet guard={guard} onDiscard={eraseStoredValues} />
     </Screen>
   );
 }

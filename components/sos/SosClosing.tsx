@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CalmSeaArt } from '@/components/art/CalmSeaArt';
@@ -17,7 +17,7 @@ import { useExerciseControls } from '@/hooks/useExerciseControls';
 import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useUnsavedForm } from '@/hooks/useUnsavedForm';
 import type { Episode } from '@/types/episode';
-import { FEAR_FORM } from '@/types/unsavedForm';
+import { createFearForm } from '@/types/episodeForm';
 import { goBack } from '@/utils/navigation';
 import { isWithinLimit, trimToNull } from '@/utils/text';
 
@@ -37,7 +37,8 @@ export function SosClosing({ episode }: SosClosingProps): ReactElement {
   const controls = useExerciseControls();
   const isShortScreen = useIsShortScreen();
   const canAnswer = useAnswerGuard(episode.id);
-  const { values, updateValues, eraseStoredValues } = useUnsavedForm(FEAR_FORM);
+  const form = useMemo(() => createFearForm(episode.id), [episode.id]);
+  const { values, updateValues, deleteStoredValues } = useUnsavedForm(form);
   const [hasFearSaveFailed, setHasFearSaveFailed] = useState(false);
   const isElevated = isIntensityElevated(episode);
   const isTextValid = isWithinLimit(values.text, TEXT_LIMITS.note);
@@ -50,7 +51,7 @@ export function SosClosing({ episode }: SosClosingProps): ReactElement {
     if (!isTextValid || (trimToNull(values.text) === null && episode.fearedOutcome === null)) {
       retryFailedSave();
     } else if (await saveFearedOutcome(values.text)) {
-      eraseStoredValues();
+      deleteStoredValues();
     } else if (!hasFearSaveFailed) {
       setHasFearSaveFailed(true);
       return;
@@ -113,10 +114,7 @@ export function SosClosing({ episode }: SosClosingProps): ReactElement {
             {toolSuggestion}
           </>
         ) : null}
-        <FearQuestion
-          text={values.text}
-          onChangeText={(text) => updateValues({ episodeId: episode.id, text })}
-        />
+        <FearQuestion text={values.text} onChangeText={(text) => updateValues({ text })} />
         {isElevated ? null : toolSuggestion}
       </StepTransition>
     </ExerciseScreen>

@@ -26,15 +26,22 @@ export function DiscardActions({ onKeep, onDiscard }: DiscardActionsProps): Reac
 
 interface DiscardSheetProps {
   guard: LeaveGuard;
+  /** Called before the screen closes. */
+  onDiscard?: () => void;
 }
 
-export function DiscardSheet({ guard }: DiscardSheetProps): ReactElement | null {
+export function DiscardSheet({ guard, onDiscard }: DiscardSheetProps): ReactElement | null {
+  function handleDiscard(): void {
+    onDiscard?.();
+    guard.confirmLeave();
+  }
+
   if (!guard.isConfirming) {
     return null;
   }
   return (
     <Sheet {...DISCARD_HEADING} onClose={guard.cancelLeave}>
-      <DiscardActions onKeep={guard.cancelLeave} onDiscard={guard.confirmLeave} />
+      <DiscardActions onKeep={guard.cancelLeave} onDiscard={handleDiscard} />
     </Sheet>
   );
 }

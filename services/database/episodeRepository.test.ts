@@ -1,7 +1,6 @@
 import { buildEpisode, generateSequentialId } from '@/dev/scenarios/builders';
 import { applyFearedOutcome } from '@/domain/episode';
 import { createTestEnvironment } from '@/tests/support/testEnvironment';
-import { FEAR_FORM } from '@/types/unsavedForm';
 
 import {
   deleteEpisode,
@@ -22,7 +21,7 @@ async function insertUnsavedFear(text) {
   const episode = buildEpisode();
   await environment.insertRows('episodes', [episode]);
   await environment.database.write((connection) =>
-    upsertUnsavedForm(connection, FEAR_FORM.id, { episodeId: episode.id, text }),
+    upsertUnsavedForm(connection, episode.id, { text }),
   );
   return episode.id;
 }

@@ -6,11 +6,10 @@ import {
   type EpisodeHistory,
   type RatedEpisode,
 } from '@/types/episode';
-import { FEAR_FORM } from '@/types/unsavedForm';
-import { trimToNull } from '@/utils/text';
+import { fearValuesSchema } from '@/types/episodeForm';
 
 import { deleteRow, findRow, selectNumber, upsertRow } from './rows';
-import { deleteUnsavedForm, findUnsavedForm } from './unsavedFormRepository';
+import { deleteUnsavedForm } from './unsavedFormRepository';
 
 export function findEpisode(connection: SqlConnection, id: string): Promise<Episode | null> {
   return findRow(connection, 'episodes', id);
@@ -20,21 +19,16 @@ export async function upsertEpisode(connection: SqlConnection, episode: Episode)
   await upsertRow(connection, 'episodes', episodeSchema.parse(episode));
 }
 
-/** Returns the id of the episode whose fear was typed but never saved. */
+/** Returns the id of the latest episode whose fear was typed but never saved. */
 export async function findUnsavedFearEpisodeId(connection: SqlConnection): Promise<string | null> {
-  const values = await findUnsavedForm(connection, FEAR_FORM.id, FEAR_FORM.schema);
-  if (values === null || values.episodeId === null || trimToNull(values.text) === null) {
-    return null;
-  }
-  const episode = await findEpisode(connection, values.episodeId);
-  return episode !== null && episode.fearedOutcome === null ? episode.id : null;
-}
-
-async function deleteUnsavedFear(connection: SqlConnection, episodeId: string): Promise<void> {
-  const values = await findUnsavedForm(connection, FEAR_FORM.id, FEAR_FORM.schema);
-  if (values?.episodeId === episodeId) {
-    await deleteUnsavedForm(connection, FEAR_FORM.id);
-  }
+  // CROSS JOIN makes SQLite scan the small table.
+  const rows = await connection.getAllAsync<{ id: string; json: string }>(
+    `SELECT id, json FROM unsaved_forms CROSS JOIN episodes USING (id)
+     WHERE fearedOutcome IS NULL ORDER BY startedAt DESC`,
+    [],
+  );
+  const row = rows.find(({ json }) => fearValuesSchema.parse(JSON.parse(json)).text.trim() !== '');
+  return row?.id ?? null;
 }
 
 /** Applies update to the stored episode, and makes its evidence row match or deletes it. */
@@ -57,13 +51,13 @@ export async function updateEpisode(
     'UPDATE evidence SET prediction = ?, checkAt = ?, createdAt = ? WHERE episodeId = ?',
     [episode.fearedOutcome, episode.followUpDueAt, episode.endedAt, id],
   );
-  await deleteUnsavedFear(connection, id);
+  await deleteUnsavedForm(connection, id);
 }
 
 /** Also deletes the episode's unsaved fear, and its evidence row through the foreign key. */
 export async function deleteEpisode(connection: SqlConnection, id: string): Promise<void> {
   await deleteRow(connection, 'episodes', id);
-  await deleteUnsavedFear(connection, id);
+  await deleteUnsavedForm(connection, id);
 }
 
 /** Summarizes every episode except the one with currentId. */

@@ -12,7 +12,7 @@ import {
   runAndFlush,
   typeText,
 } from '../support/app';
-import { completeSos, FEAR_QUESTION, skipStages } from '../support/sos';
+import { completeSos, FEAR_QUESTION, saveFearThroughSos, skipStages } from '../support/sos';
 import { createTestEnvironment } from '../support/testEnvironment';
 
 async function completeSosWithDatabase(mode) {
@@ -125,8 +125,31 @@ describe('closing screen', () => {
     await pressControl('Close');
     await typeText(FEAR_QUESTION, 'They will');
 
+    await relaunchApp(environment);
+    await pressControl(/^Pick up where you left off/);
+
+    expect(screen.getByLabelText(FEAR_QUESTION)).toHaveDisplayValue('They will');
+  });
+
+  it('does not restore the unsaved text of an earlier episode', async () => {
+    const environment = await renderApp('onboarded', '/sos');
+    await pressControl('Close');
+    await typeText(FEAR_QUESTION, 'They will');
+
     await relaunchApp(environment, '/sos');
     await pressControl('Close');
+
+    expect(screen.getByLabelText(FEAR_QUESTION)).toHaveDisplayValue('');
+  });
+
+  it('keeps the unsaved text of an earlier episode when a later fear is saved', async () => {
+    const environment = await renderApp('onboarded', '/sos');
+    await pressControl('Close');
+    await typeText(FEAR_QUESTION, 'They will');
+    await relaunchApp(environment);
+
+    await saveFearThroughSos('I will be fired');
+    await pressControl(/^Pick up where you left off/);
 
     expect(screen.getByLabelText(FEAR_QUESTION)).toHaveDisplayValue('They will');
   });

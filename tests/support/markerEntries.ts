@@ -84,7 +84,9 @@ export async function enterMarkerInEveryForm(environment: TestEnvironment) {
   await submitForm('/safety-plan/personal_contacts', ['Name 1', 'Phone number 1'], 'Save');
   await submitForm('/settings/profile/copingStatement', ['A line to yourself'], 'Save');
   await signIn(environment);
-  await openRoute('/article/getting-help');
+  await environment.insertRows('article_reads', [
+    { id: 'worries', readAt: new Date().toISOString() },
+  ]);
 
   // This text stays unsaved.
   await openRoute('/drawer/new');
