@@ -76,7 +76,9 @@ describe.each([
   it('is refused by the store', async () => {
     const { updateCheckIn } = await createTestStore();
 
-    await expect(updateCheckIn(checkIn)).rejects.toMatchObject({ issues: [{ path: [field] }] });
+    await expect(updateCheckIn(buildCheckIn(), checkIn)).rejects.toMatchObject({
+      issues: [{ path: [field] }],
+    });
   });
 
   it('is refused by the database', async () => {

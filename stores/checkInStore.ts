@@ -6,6 +6,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { buildWeekStrip, getWeekRange, type WeekStripDay } from '@/domain/checkIn';
 import { findCheckIn, listCheckIns, upsertCheckIn } from '@/services/database/checkInRepository';
 import { countRows, deleteRow } from '@/services/database/rows';
+import { writeEdit } from '@/services/database/writeEdit';
 import type { CheckIn, Mood } from '@/types/checkIn';
 import type { Resource } from '@/types/resource';
 import { formatLocalDate } from '@/utils/dates';
@@ -30,7 +31,7 @@ export interface CheckInState {
   listMonthCheckIns: (monthStartDate: string) => Promise<CheckIn[]>;
   /** Creates today's check-in, or replaces its mood and keeps its note. */
   saveTodayMood: (mood: Mood) => Promise<void>;
-  updateCheckIn: (checkIn: CheckIn) => Promise<void>;
+  updateCheckIn: (storedCheckIn: CheckIn, changes: Pick<CheckIn, 'mood' | 'note'>) => Promise<void>;
   deleteCheckIn: (id: string) => Promise<void>;
 }
 
@@ -76,8 +77,10 @@ export function createCheckInStore({
       });
     },
 
-    // An edit can remove the note, which must also leave the write-ahead log.
-    updateCheckIn: (checkIn) => database.erase((connection) => upsertCheckIn(connection, checkIn)),
+    updateCheckIn: (storedCheckIn, changes) =>
+      writeEdit(database, [[storedCheckIn.note, changes.note]], (connection) =>
+        upsertCheckIn(connection, { ...storedCheckIn, ...changes }),
+      ),
 
     deleteCheckIn: (id) => database.erase((connection) => deleteRow(connection, 'check_ins', id)),
   }));

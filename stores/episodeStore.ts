@@ -16,6 +16,8 @@ import {
   listCustomTriggers,
 } from '@/services/database/triggerRepository';
 import { deleteUnsavedForm } from '@/services/database/unsavedFormRepository';
+import { writeEdit } from '@/services/database/writeEdit';
+import type { Episode } from '@/types/episode';
 import {
   QUICK_LOG_FORM,
   type EpisodeFormValues,
@@ -49,7 +51,7 @@ export interface EpisodeState {
   /** Also deletes the unsaved copy of the form, in the same transaction. */
   saveFearedOutcome: (id: string, text: string) => Promise<void>;
   removeFearedOutcome: (id: string) => Promise<void>;
-  editEpisode: (id: string, values: EpisodeFormValues) => Promise<void>;
+  editEpisode: (storedEpisode: Episode, values: EpisodeFormValues) => Promise<void>;
   deleteEpisode: (id: string) => Promise<void>;
   /** Resolves to the id of the new trigger, or of an existing one with the same label. */
   addTrigger: (label: string) => Promise<string>;
@@ -120,9 +122,15 @@ export function createEpisodeStore({
           updateEpisode(connection, id, (episode) => applyFearedOutcome(episode, '')),
         ),
 
-      editEpisode: (id, values) =>
-        database.erase((connection) =>
-          updateEpisode(connection, id, (episode) => applyEpisodeForm(episode, values)),
+      editEpisode: ({ id, note, fearedOutcome }, values) =>
+        writeEdit(
+          database,
+          [
+            [note, values.note],
+            [fearedOutcome, values.fearedOutcome],
+          ],
+          (connection) =>
+            updateEpisode(connection, id, (episode) => applyEpisodeForm(episode, values)),
         ),
 
       deleteEpisode: (id) => database.erase((connection) => deleteEpisode(connection, id)),
