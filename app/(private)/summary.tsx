@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { PlusOfferScreen } from '@/components/subscription/PlusOffer';
 import { ShareSummaryButton } from '@/components/summary/ShareSummaryButton';
-import { SummaryOffer } from '@/components/summary/SummaryOffer';
 import { SummaryPreview } from '@/components/summary/SummaryPreview';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -30,11 +30,7 @@ export default function SummaryScreen(): ReactElement {
 
   const header = <Header title={SUMMARY_TITLE} />;
   if (!canViewPatterns) {
-    return (
-      <Screen header={header}>
-        <SummaryOffer />
-      </Screen>
-    );
+    return <PlusOfferScreen name="summary" header={header} />;
   }
   const summary =
     resource.status === 'ready'

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FearAccuracyCard } from '@/components/patterns/FearAccuracyCard';
+import { PlusOffer } from '@/components/subscription/PlusOffer';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
@@ -17,7 +18,6 @@ import { useReload } from '@/hooks/useReload';
 import type { FollowUp } from '@/types/followUp';
 
 import { EvidenceCard } from './EvidenceCard';
-import { PredictionOffer } from './PredictionOffer';
 
 function getGroupTitle({ outcome }: FollowUp): string {
   return outcome === null ? 'Waiting' : 'Answered';
@@ -63,7 +63,7 @@ export function EvidenceSection(): ReactElement {
             <FearAccuracyCard outcomeCounts={outcomeCounts} />
           ) : null
         }
-        footer={hasItems && !canCreate ? <PredictionOffer /> : null}
+        footer={hasItems && !canCreate ? <PlusOffer name="predictions" /> : null}
         emptyState={
           <EmptyState
             icon="evidence"
@@ -73,7 +73,7 @@ export function EvidenceSection(): ReactElement {
               canCreate ? (
                 <Button label="Add a prediction" icon="add" onPress={openNewPrediction} />
               ) : (
-                <PredictionOffer />
+                <PlusOffer name="predictions" />
               )
             }
           />

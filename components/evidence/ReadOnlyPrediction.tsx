@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { PlusOffer } from '@/components/subscription/PlusOffer';
 import { Header } from '@/components/ui/Header';
-import { PlusOffer } from '@/components/ui/PlusOffer';
 import { QuoteCard } from '@/components/ui/QuoteCard';
 import { Screen } from '@/components/ui/Screen';
 import { OUTCOME_CONTENT } from '@/content/outcomes';
@@ -29,10 +29,7 @@ export function ReadOnlyPrediction({ evidence }: ReadOnlyPredictionProps): React
           isFilled={false}
         />
       )}
-      <PlusOffer
-        title="Edit your predictions"
-        message="You can always read, answer and delete the ones you have."
-      />
+      <PlusOffer name="predictionEditing" />
       <DeletePredictionButton evidenceId={id} onDeleted={goBack} />
     </Screen>
   );

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { MoodFace } from '@/components/art/MoodFace';
+import { PlusOffer } from '@/components/subscription/PlusOffer';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FeatureTile, Tile } from '@/components/ui/IconTile';
-import { PlusOffer } from '@/components/ui/PlusOffer';
 import { MOOD_LINE_UNLOCK, PATTERN_UNLOCKS } from '@/domain/patternUnlocks';
 import { useAccess } from '@/hooks/useAccess';
 import type { PatternData } from '@/types/pattern';
@@ -34,12 +34,7 @@ export function PatternCharts({ data }: PatternChartsProps): ReactElement {
       {episodeCount < fingerprint.episodeCount ? (
         <AppText isMuted>These fill in as life happens. There’s no rush.</AppText>
       ) : null}
-      {hasReadyChart && !canViewPatterns ? (
-        <PlusOffer
-          title="There’s enough to see a chart"
-          message="Plus shows what sets it off, when it hits and how you come back. Logging and Fear Accuracy stay free."
-        />
-      ) : null}
+      {hasReadyChart && !canViewPatterns ? <PlusOffer name="patterns" /> : null}
       <UnlockGate
         title={fingerprint.title}
         description="What sets it off most"

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { PlusOffer } from '@/components/subscription/PlusOffer';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -24,7 +25,6 @@ import { quoteText } from '@/utils/text';
 
 import { CategoryHeading } from './CategoryHeading';
 import { PlanBadges } from './PlanBadges';
-import { PlanOffer } from './PlanOffer';
 
 export function PlanDetailView({ plan, isShownInSos }: PlanDetail): ReactElement {
   const canEdit = useAccess('editPlans');
@@ -76,7 +76,7 @@ export function PlanDetailView({ plan, isShownInSos }: PlanDetail): ReactElement
           isLoading={sosSelection.isPending}
         />
       ) : null}
-      {canEdit ? null : <PlanOffer />}
+      {canEdit ? null : <PlusOffer name="plans" />}
       <ButtonRow>
         {canEdit ? (
           <Button

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { PlusOfferScreen } from '@/components/subscription/PlusOffer';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
@@ -21,7 +22,6 @@ import { CATEGORIES } from '@/types/episode';
 import type { Plan } from '@/types/plan';
 
 import { CategoryHeading } from './CategoryHeading';
-import { PlanOffer } from './PlanOffer';
 import { PlanStepList } from './PlanStepList';
 
 interface PlanFormProps {
@@ -59,11 +59,7 @@ export function PlanForm({ title, plan, onSaved }: PlanFormProps): ReactElement 
 
   // An edit that began with access can be finished without it.
   if (!canEdit && !hasChanges) {
-    return (
-      <Screen header={header}>
-        <PlanOffer />
-      </Screen>
-    );
+    return <PlusOfferScreen name="plans" header={header} />;
   }
 
   return (

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { PlusOfferScreen } from '@/components/subscription/PlusOffer';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
@@ -29,7 +30,6 @@ import { receiptFormSchema, type ReceiptSaveResult } from '@/types/receiptForm';
 import { goBack } from '@/utils/navigation';
 
 import { PhotoField } from './PhotoField';
-import { ReceiptOffer } from './ReceiptOffer';
 
 const SAVE_MESSAGES: Record<ReceiptSaveResult, string> = {
   saved: 'Receipt saved',
@@ -84,11 +84,7 @@ export function ReceiptForm({ receipt, isNew = false }: ReceiptFormProps): React
 
   // Input that began with access can be saved without it.
   if (!hasAccess && !hasChanges) {
-    return (
-      <Screen header={header}>
-        <ReceiptOffer />
-      </Screen>
-    );
+    return <PlusOfferScreen name="receipts" header={header} />;
   }
 
   return (

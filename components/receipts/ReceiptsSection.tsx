@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { PlusOffer } from '@/components/subscription/PlusOffer';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
@@ -12,7 +13,6 @@ import { useNow } from '@/hooks/useNow';
 import { useReload } from '@/hooks/useReload';
 
 import { ReceiptListHeader } from './ReceiptListHeader';
-import { ReceiptOffer } from './ReceiptOffer';
 import { ReceiptRow } from './ReceiptRow';
 
 function openNewReceipt(): void {
@@ -53,7 +53,7 @@ export function ReceiptsSection(): ReactElement {
       <PagedListView
         list={receipts}
         header={hasReceipts ? <ReceiptListHeader /> : null}
-        footer={!canCreate && receipts.status === 'ready' ? <ReceiptOffer /> : null}
+        footer={!canCreate && receipts.status === 'ready' ? <PlusOffer name="receipts" /> : null}
         emptyState={emptyState}
         renderItem={(receipt) => <ReceiptRow receipt={receipt} now={now} />}
         onRetry={loadReceipts}

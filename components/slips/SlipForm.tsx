@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { PlusOffer, PlusOfferScreen } from '@/components/subscription/PlusOffer';
 import { Button } from '@/components/ui/Button';
 import { ActionChip, ChipGroup } from '@/components/ui/Chip';
 import { DeleteSheet } from '@/components/ui/DeleteSheet';
@@ -22,7 +23,6 @@ import { useTextStyle } from '@/hooks/useTextStyle';
 import type { PermissionSlip } from '@/types/permissionSlip';
 import { goBack } from '@/utils/navigation';
 
-import { SlipOffer } from './SlipOffer';
 import { UsedCountStepper } from './UsedCountStepper';
 
 interface SlipFormProps {
@@ -64,6 +64,11 @@ export function SlipForm({ slip, isNew = false }: SlipFormProps): ReactElement {
     closeForm('Slip deleted');
   }
 
+  const header = <Header title={isNew ? 'Write a slip' : 'Your slip'} leading="close" />;
+  if (isNew && !isEditable) {
+    return <PlusOfferScreen name="slips" header={header} />;
+  }
+
   const footer = (
     <>
       {save.hasFailed ? <ErrorNotice /> : null}
@@ -72,10 +77,7 @@ export function SlipForm({ slip, isNew = false }: SlipFormProps): ReactElement {
   );
 
   return (
-    <Screen
-      header={<Header title={isNew ? 'Write a slip' : 'Your slip'} leading="close" />}
-      footer={isEditable ? footer : null}
-    >
+    <Screen header={header} footer={isEditable ? footer : null}>
       {isEditable ? (
         <TextField
           label={SLIP_PREFIX}
@@ -93,8 +95,8 @@ export function SlipForm({ slip, isNew = false }: SlipFormProps): ReactElement {
         />
       ) : (
         <>
-          {isNew ? null : <QuoteCard caption={SLIP_PREFIX} text={slip.text} tint="purple" />}
-          <SlipOffer />
+          <QuoteCard caption={SLIP_PREFIX} text={slip.text} tint="purple" />
+          <PlusOffer name="slips" />
         </>
       )}
       {isEditable && !isNew ? (

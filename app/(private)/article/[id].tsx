@@ -5,9 +5,9 @@ import { ArticleIntro } from '@/components/learn/ArticleIntro';
 import { ArticleReader } from '@/components/learn/ArticleReader';
 import { MissingContentScreen } from '@/components/learn/MissingContentScreen';
 import { SourcesSheet } from '@/components/learn/SourcesSheet';
+import { PlusOffer } from '@/components/subscription/PlusOffer';
 import { Header } from '@/components/ui/Header';
 import { ListScreen } from '@/components/ui/ListScreen';
-import { PlusOffer } from '@/components/ui/PlusOffer';
 import { Screen } from '@/components/ui/Screen';
 import { findArticle, listCitations } from '@/domain/articles';
 import { useAccess } from '@/hooks/useAccess';
@@ -36,10 +36,7 @@ export default function ArticleScreen(): ReactElement {
       ) : (
         <Screen header={header}>
           <ArticleIntro {...contentProps} />
-          <PlusOffer
-            title="Read the rest"
-            message="Leeward Plus opens every article, each with its sources and one thing to try."
-          />
+          <PlusOffer name="article" />
         </Screen>
       )}
       {selectedCitation ? (

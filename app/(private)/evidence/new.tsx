@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { PredictionForm } from '@/components/evidence/PredictionForm';
-import { PredictionOffer } from '@/components/evidence/PredictionOffer';
+import { PlusOfferScreen } from '@/components/subscription/PlusOffer';
 import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
 import { createEvidence } from '@/domain/followUp';
 import { useAccess } from '@/hooks/useAccess';
 import { useServices } from '@/hooks/useServices';
@@ -14,11 +13,7 @@ export default function NewPredictionScreen(): ReactElement {
   const [evidence] = useState(() => createEvidence(generateId(), clock.getNow()));
 
   if (!canCreate) {
-    return (
-      <Screen header={<Header title="New prediction" />}>
-        <PredictionOffer />
-      </Screen>
-    );
+    return <PlusOfferScreen name="predictions" header={<Header title="New prediction" />} />;
   }
   return <PredictionForm evidence={evidence} isNew />;
 }

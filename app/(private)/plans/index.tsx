@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { Fragment, useState, type ReactElement } from 'react';
 
 import { CategoryPlansCard } from '@/components/plans/CategoryPlansCard';
-import { PlanOffer } from '@/components/plans/PlanOffer';
 import { RestoreStartersSheet } from '@/components/plans/RestoreStartersSheet';
+import { PlusOffer } from '@/components/subscription/PlusOffer';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
@@ -56,7 +56,7 @@ export default function PlansScreen(): ReactElement {
                 onPress={() => setIsRestoring(true)}
               />
             ) : null}
-            {canEdit ? null : <PlanOffer />}
+            {canEdit ? null : <PlusOffer name="plans" />}
           </>
         )}
       </ResourceView>

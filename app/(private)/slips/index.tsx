@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { SlipCard } from '@/components/slips/SlipCard';
-import { SlipOffer } from '@/components/slips/SlipOffer';
+import { PlusOffer } from '@/components/subscription/PlusOffer';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
@@ -34,7 +34,7 @@ export default function PermissionSlipsScreen(): ReactElement {
         list={slips}
         onRetry={loadSlips}
         onEndReached={loadNextPage}
-        footer={canCreate || slips.status !== 'ready' ? null : <SlipOffer />}
+        footer={canCreate || slips.status !== 'ready' ? null : <PlusOffer name="slips" />}
         emptyState={
           <EmptyState
             icon="slips"
