@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from './package.json';
+
 const BUNDLE_ID = 'app.leeward';
 const NAVY = '#24384D';
 const APRICOT = '#FFC48C';
@@ -46,7 +48,7 @@ validateApiUrl(process.env.EXPO_PUBLIC_API_URL);
 const config: ExpoConfig = {
   name: 'Leeward',
   slug: 'leeward',
-  version: '1.0.0',
+  version,
   scheme: 'leeward',
   platforms: ['ios', 'android'],
   orientation: 'portrait',

@@ -26,3 +26,18 @@ export function buildEmptyEntitlement(checkedAt: Date): Entitlement {
 export function hasSubscribedStatus({ status }: Entitlement): boolean {
   return status !== 'none' && status !== 'expired';
 }
+
+interface SubscriptionTerms {
+  isFreeTrial: boolean;
+  willRenew: boolean;
+}
+
+export function getSubscribedStatus({
+  isFreeTrial,
+  willRenew,
+}: SubscriptionTerms): Entitlement['status'] {
+  if (!willRenew) {
+    return 'canceled';
+  }
+  return isFreeTrial ? 'trialing' : 'active';
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { BillingPeriod } from './entitlement';
+import { billingPeriodSchema, type BillingPeriod } from './entitlement';
 
 const MAX_PROOF_LENGTH = 16_000;
 
@@ -11,6 +11,10 @@ export const PRODUCT_IDS: Record<BillingPeriod, string> = {
   monthly: 'app.leeward.plus.monthly',
   yearly: 'app.leeward.plus.yearly',
 };
+
+export function findBillingPeriod(productId: string | undefined): BillingPeriod | null {
+  return billingPeriodSchema.options.find((period) => PRODUCT_IDS[period] === productId) ?? null;
+}
 
 export const purchaseProofSchema = z.discriminatedUnion('store', [
   z.object({

@@ -1,15 +1,10 @@
 import { addMonths } from 'date-fns/addMonths';
 import { daysInWeek } from 'date-fns/constants';
 
-import { BILLING_PERIODS, PERIOD_TEXTS } from '@/content/subscription';
+import { PERIOD_TEXTS } from '@/content/subscription';
 import type { BillingPeriod } from '@/contract/entitlement';
-import { PRODUCT_IDS } from '@/contract/products';
 
 const MONTH_COUNTS: Record<BillingPeriod, number> = { monthly: 1, yearly: 12 };
-
-export function findBillingPeriod(productId: string): BillingPeriod | null {
-  return BILLING_PERIODS.find((period) => PRODUCT_IDS[period] === productId) ?? null;
-}
 
 /** Returns null for an ISO 8601 duration in months or years, which has no fixed day count. */
 export function parseTrialDays(duration: string): number | null {

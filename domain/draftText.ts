@@ -1,10 +1,9 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { HOUR_MS, MINUTE_MS } from '@/constants/time';
 import type { Draft } from '@/types/draft';
-import { formatRelativeDay, formatTime } from '@/utils/dates';
+import { formatMidSentenceDay, formatTime } from '@/utils/dates';
 
 import { getCooldownMs, getDraftStatus, getRemainingMs, type DraftTimer } from './draftTimer';
 
@@ -20,11 +19,6 @@ function formatCooldown(cooldownMs: number): string {
   return cooldownMs < HOUR_MS
     ? `${Math.round(cooldownMs / MINUTE_MS)}\u00A0min`
     : `${Math.round(cooldownMs / HOUR_MS)}\u00A0h`;
-}
-
-function formatMidSentenceDay(date: Date, now: Date): string {
-  const dayText = formatRelativeDay(date, now);
-  return [0, 1].includes(differenceInCalendarDays(now, date)) ? dayText.toLowerCase() : dayText;
 }
 
 /** Returns "Parked 9:34 AM · 20 min" for a running timer, or else "Parked yesterday, 4:12 PM". */

@@ -21,21 +21,6 @@ export function toCachedEntitlement(
   return { ...entitlement, source, price: null, areDatesEstimated: false, gracePeriodEnd: null };
 }
 
-interface SubscriptionTerms {
-  isFreeTrial: boolean;
-  willRenew: boolean;
-}
-
-export function getSubscribedStatus({
-  isFreeTrial,
-  willRenew,
-}: SubscriptionTerms): Entitlement['status'] {
-  if (!willRenew) {
-    return 'canceled';
-  }
-  return isFreeTrial ? 'trialing' : 'active';
-}
-
 /** Replaces estimated dates with verified ones that describe the current period of the same plan. */
 function applyVerifiedDates(
   store: CachedEntitlement,

@@ -1,7 +1,13 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import type { FollowUp } from '@/types/followUp';
-import { formatMonthDay, formatRelativeDay, toWallClockDate } from '@/utils/dates';
+import {
+  formatMidSentenceDay,
+  formatMonthDay,
+  formatRelativeDay,
+  isTodayOrYesterday,
+  toWallClockDate,
+} from '@/utils/dates';
 
 import { MAX_FOLLOW_UP_DISMISS_COUNT } from './episode';
 import { isFollowUpDue } from './followUp';
@@ -13,16 +19,10 @@ export function getFearDate({ createdAt, utcOffsetMinutes }: FollowUp): Date {
     : toWallClockDate(createdAt, utcOffsetMinutes);
 }
 
-function isTodayOrYesterday(date: Date, now: Date): boolean {
-  return [0, 1].includes(differenceInCalendarDays(now, date));
-}
-
 /** Returns, for example, "A worry from Wednesday". It never contains the user's text. */
 export function formatFollowUpSummary(followUp: FollowUp, now: Date): string {
-  const date = getFearDate(followUp);
-  const day = formatRelativeDay(date, now);
   const noun = followUp.episodeId === null ? 'prediction' : 'worry';
-  return `A ${noun} from ${isTodayOrYesterday(date, now) ? day.toLowerCase() : day}`;
+  return `A ${noun} from ${formatMidSentenceDay(getFearDate(followUp), now)}`;
 }
 
 export function formatFearCaption(followUp: FollowUp, now: Date): string {

@@ -65,6 +65,16 @@ export function formatRelativeDay(date: Date, now: Date): string {
     : formatMonthDay(date, now);
 }
 
+export function isTodayOrYesterday(date: Date, now: Date): boolean {
+  return [0, 1].includes(differenceInCalendarDays(now, date));
+}
+
+/** Like formatRelativeDay, with "today" and "yesterday" in lowercase. */
+export function formatMidSentenceDay(date: Date, now: Date): string {
+  const dayText = formatRelativeDay(date, now);
+  return isTodayOrYesterday(date, now) ? dayText.toLowerCase() : dayText;
+}
+
 /** Returns timeOfDay (HH:mm) on a fixed date that has no daylight saving transition. */
 export function parseTimeOfDay(timeOfDay: string): Date {
   return setTimeOfDay(new Date(2027, 0, 1), timeOfDay);

@@ -4,9 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { emailSchema } from '@/contract/api';
 import { formatSignInError } from '@/domain/signIn';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useSignInAction } from '@/hooks/useSignInAction';
-import { useIsLargeText } from '@/hooks/useTextStyle';
 import { isApiError } from '@/types/account';
 
 import { EntriesNotice } from './EntriesNotice';
@@ -25,8 +24,7 @@ interface EmailStepProps {
 
 export function EmailStep({ emailText, onEmailTextChange }: EmailStepProps): ReactElement {
   const { requestCode, openCodeEntry } = useAppStore('account', (state) => state);
-  const isShortScreen = useIsShortScreen();
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactLayout();
   const [isInvalid, setIsInvalid] = useState(false);
   const request = useSignInAction(requestCode);
 
@@ -58,7 +56,7 @@ export function EmailStep({ emailText, onEmailTextChange }: EmailStepProps): Rea
         </>
       }
     >
-      {isShortScreen || isLargeText ? null : <TwoPhonesArt />}
+      {isCompact ? null : <TwoPhonesArt />}
       <AppText variant="title" role="heading">
         Take your plan with you
       </AppText>

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useAccess } from '@/hooks/useAccess';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useSubscription } from '@/hooks/useSubscription';
 import type { Resource } from '@/types/resource';
 
 import { Icon } from '../ui/Icon';
@@ -68,7 +68,7 @@ function getLinkState(
 export function LinkedPlanRow(): ReactElement {
   const { hasLinkedPlan, syncLinkedPlan } = useAppStore('account', (state) => state);
   const hasPurchaseConflict = useAppStore('entitlement', (state) => state.hasPurchaseConflict);
-  const hasLocalPlan = useAccess('createCollectionItem');
+  const hasLocalPlan = useSubscription().hasPlus;
 
   const linkState = getLinkState(hasLinkedPlan, hasLocalPlan, hasPurchaseConflict);
   const { icon, tint, title, subtitle } = LINK_STATES[linkState];

@@ -5,8 +5,7 @@ import { BottleArt } from '@/components/art/BottleArt';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/layout';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
-import { useIsLargeText } from '@/hooks/useTextStyle';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 
 const ART_HEIGHT = 132;
 
@@ -16,11 +15,10 @@ interface BackupIntroCardProps {
 }
 
 export function BackupIntroCard({ title, message }: BackupIntroCardProps): ReactElement {
-  const isShortScreen = useIsShortScreen();
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactLayout();
   return (
     <Card style={styles.card}>
-      {isShortScreen || isLargeText ? null : <BottleArt height={ART_HEIGHT} />}
+      {isCompact ? null : <BottleArt height={ART_HEIGHT} />}
       <View style={styles.text}>
         <AppText variant="quote" role="heading">
           {title}

@@ -5,18 +5,21 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { CATEGORY_CONTENT } from '@/content/categories';
 import { CATEGORIES, type Category } from '@/types/episode';
 
-const LABEL = 'What happened?';
-
 interface CategoryFieldProps {
+  label?: string;
   value: Category | null;
   onChange: (category: Category) => void;
 }
 
-export function CategoryField({ value, onChange }: CategoryFieldProps): ReactElement {
+export function CategoryField({
+  label = 'What happened?',
+  value,
+  onChange,
+}: CategoryFieldProps): ReactElement {
   return (
     <>
-      <SectionHeading title={LABEL} />
-      <ChipGroup label={LABEL}>
+      <SectionHeading title={label} />
+      <ChipGroup label={label}>
         {CATEGORIES.map((category) => (
           <Chip
             key={category}

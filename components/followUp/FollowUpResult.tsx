@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CalmSeaArt } from '@/components/art/CalmSeaArt';
+import { StepButton } from '@/components/exercise/StepButton';
 import { FearAccuracyCard } from '@/components/patterns/FearAccuracyCard';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Card, ListCard } from '@/components/ui/Card';
 import { RingedCircle } from '@/components/ui/Circle';
 import { FadeIn } from '@/components/ui/FadeIn';
@@ -18,7 +18,6 @@ import { NumberedList } from '@/components/ui/NumberedList';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/layout';
 import { OUTCOME_CONTENT } from '@/content/outcomes';
-import { useAnswerGuard } from '@/hooks/useAnswerGuard';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useTheme } from '@/hooks/useTheme';
 import type { AnswerResult } from '@/stores/followUpStore';
@@ -28,20 +27,13 @@ import { goBack } from '@/utils/navigation';
 export function FollowUpResult({ outcome, outcomeCounts, plan }: AnswerResult): ReactElement {
   const theme = useTheme();
   const isCompactLayout = useIsCompactLayout();
-  const canClose = useAnswerGuard(outcome);
   const { resultTitle, resultMessage } = OUTCOME_CONTENT[outcome];
   const hasHappened = outcome !== 'didnt';
-
-  function handleDone(): void {
-    if (canClose()) {
-      goBack();
-    }
-  }
 
   return (
     <Screen
       header={<Header title="Saved" leading="close" />}
-      footer={<Button label="Done" onPress={handleDone} />}
+      footer={<StepButton stepKey={outcome} label="Done" onPress={goBack} />}
     >
       <FadeIn style={styles.summary}>
         {hasHappened ? (

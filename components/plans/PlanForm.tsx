@@ -1,15 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
+import { CategoryField } from '@/components/episode/CategoryField';
 import { PlusOfferScreen } from '@/components/subscription/PlusOffer';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { DiscardSheet } from '@/components/ui/DiscardSheet';
 import { Header } from '@/components/ui/Header';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { SectionHeading } from '@/components/ui/SectionHeading';
-import { CATEGORY_CONTENT } from '@/content/categories';
 import { areStepsEqual, getStepsError, normalizeSteps } from '@/domain/plan';
 import { SOS_PLAN_STEP_COUNT } from '@/domain/sos';
 import { useAccess } from '@/hooks/useAccess';
@@ -18,7 +16,6 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useServices } from '@/hooks/useServices';
 import { useSnackbar } from '@/hooks/useSnackbar';
-import { CATEGORIES } from '@/types/episode';
 import type { Plan } from '@/types/plan';
 
 import { CategoryHeading } from './CategoryHeading';
@@ -76,19 +73,11 @@ export function PlanForm({ title, plan, onSaved }: PlanFormProps): ReactElement 
       {plan.isStarter ? (
         <CategoryHeading category={triggerCategory} />
       ) : (
-        <>
-          <SectionHeading title="What is it for?" />
-          <ChipGroup label="Trigger">
-            {CATEGORIES.map((category) => (
-              <Chip
-                key={category}
-                label={CATEGORY_CONTENT[category].label}
-                isSelected={category === triggerCategory}
-                onPress={() => setTriggerCategory(category)}
-              />
-            ))}
-          </ChipGroup>
-        </>
+        <CategoryField
+          label="What is it for?"
+          value={triggerCategory}
+          onChange={setTriggerCategory}
+        />
       )}
       <AppText variant="small" isMuted>
         SOS shows the first {SOS_PLAN_STEP_COUNT} steps, so put the ones that help most at the top.

@@ -6,16 +6,14 @@ import { LighthouseArt } from '@/components/art/LighthouseArt';
 import { ArtHeader } from '@/components/ui/ArtHeader';
 import { IconButton } from '@/components/ui/IconButton';
 import { SosButton } from '@/components/ui/SosButton';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
-import { useIsLargeText } from '@/hooks/useTextStyle';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { goBack } from '@/utils/navigation';
 
 export function PaywallHeader(): ReactElement {
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isShortScreen = useIsShortScreen();
-  const isLargeText = useIsLargeText();
-  const artHeightRatio = isShortScreen || isLargeText ? 0.19 : 0.27;
+  const isCompact = useIsCompactLayout();
+  const artHeightRatio = isCompact ? 0.19 : 0.27;
 
   return (
     <ArtHeader art={<LighthouseArt />} height={height * artHeightRatio - insets.top}>

@@ -10,9 +10,8 @@ import { PLUS_BENEFITS } from '@/content/subscription';
 import type { BillingPeriod } from '@/contract/entitlement';
 import { getPurchaseLabel } from '@/domain/planOffer';
 import { useAppStore } from '@/hooks/useAppStore';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useSubscription } from '@/hooks/useSubscription';
-import { useIsLargeText } from '@/hooks/useTextStyle';
 import type { BillingOutcome } from '@/types/billing';
 
 import { BenefitList } from './BenefitList';
@@ -32,8 +31,6 @@ export function PaywallOffer({ outcome }: PaywallOfferProps): ReactElement {
     (state) => state,
   );
   const { entitlement, phase } = useSubscription();
-  const isShortScreen = useIsShortScreen();
-  const isLargeText = useIsLargeText();
   const [selectedPeriod, setSelectedPeriod] = useState<BillingPeriod | null>(null);
 
   const availablePlans = plans.status === 'ready' ? plans.data : [];
@@ -41,7 +38,7 @@ export function PaywallOffer({ outcome }: PaywallOfferProps): ReactElement {
     availablePlans.find(({ period }) => period === selectedPeriod) ?? availablePlans[0];
   const isLoading = plans.status === 'loading';
   // Where both do not fit, the price comes before the benefits, so that it shows with the button.
-  const isCompact = isShortScreen || isLargeText;
+  const isCompact = useIsCompactLayout();
 
   useEffect(() => {
     void loadPlans();

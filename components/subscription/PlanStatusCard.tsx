@@ -7,9 +7,8 @@ import { ListCard } from '@/components/ui/Card';
 import type { TintName } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import type { SubscriptionPhase } from '@/domain/subscriptionSummary';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useSubscription } from '@/hooks/useSubscription';
-import { useIsLargeText } from '@/hooks/useTextStyle';
 
 import { PlusIcon } from './PlusIcon';
 
@@ -22,14 +21,13 @@ const BADGES: Partial<Record<SubscriptionPhase, { label: string; tint?: TintName
 
 export function PlanStatusCard(): ReactElement {
   const { phase, headline, details } = useSubscription();
-  const isShortScreen = useIsShortScreen();
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompactLayout();
   const badge = BADGES[phase];
 
   return (
     <ListCard>
       <View style={styles.summary}>
-        {isShortScreen || isLargeText ? null : <PlusIcon />}
+        {isCompact ? null : <PlusIcon />}
         <View style={styles.summaryText}>
           <View style={styles.spreadRow}>
             <AppText variant="quote" role="heading">

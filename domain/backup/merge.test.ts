@@ -6,7 +6,8 @@ import { buildBackup, buildFollowUpRecords } from '@/tests/support/backup';
 import { collectionsArbitrary } from '@/tests/support/backupArbitraries';
 
 import { fillEmptyAnswers, planMerge } from './merge';
-import { countCollections, sumCounts } from './recordCounts';
+import { countCollections } from './recordCounts';
+import { sumCounts } from '../counts';
 
 function planPartialMerge({ imported, stored }) {
   return planMerge(buildBackup(imported), buildBackup({ deletedDraftIds: [], ...stored }));

@@ -1,7 +1,8 @@
 import { COLLECTION_NAMES, type Collections, type StoredCollections } from '@/types/backup';
 import type { ProfileAnswers } from '@/types/profile';
 
-import { countCollections, sumCounts } from './recordCounts';
+import { countCollections } from './recordCounts';
+import { sumCounts } from '../counts';
 
 interface Identified {
   id: string;

@@ -5,6 +5,8 @@ import {
   type RecordCount,
 } from '@/types/backup';
 
+import { sumCounts } from '../counts';
+
 const ENTRY_NAMES: CountName[] = [
   'episodes',
   'evidence',
@@ -20,10 +22,6 @@ export function countCollections(collections: Collections): RecordCount[] {
 
 export function appendPhotoCount(counts: RecordCount[], photoCount: number): RecordCount[] {
   return [...counts, { name: 'photos', count: photoCount }];
-}
-
-export function sumCounts(counts: RecordCount[]): number {
-  return counts.reduce((total, { count }) => total + count, 0);
 }
 
 /** Counts what the user calls entries, which leaves out plans, triggers and read articles. */

@@ -1,5 +1,5 @@
 import type { Entitlement } from '@/contract/entitlement';
-import { BUNDLE_ID } from '@/contract/products';
+import { BUNDLE_ID, findBillingPeriod } from '@/contract/products';
 import {
   APIError,
   APIException,
@@ -17,7 +17,7 @@ import {
 } from '@apple/app-store-server-library';
 
 import type { AppleConfig } from '../config';
-import { buildEntitlement, findPlan, type Purchase, type PurchaseVerifier } from './purchase';
+import { buildEntitlement, type Purchase, type PurchaseVerifier } from './purchase';
 
 const ENVIRONMENTS = ['production', 'sandbox'] as const;
 const IS_REVOCATION_CHECK_ENABLED = true;
@@ -94,8 +94,8 @@ function mapSubscription(
   renewal: JWSRenewalInfoDecodedPayload,
   now: Date,
 ): Entitlement | null {
-  const plan = findPlan(transaction.productId);
-  if (plan === undefined) {
+  const plan = findBillingPeriod(transaction.productId);
+  if (plan === null) {
     return null;
   }
   const isInGrace = status === Status.BILLING_GRACE_PERIOD;
@@ -105,7 +105,7 @@ function mapSubscription(
   const state = {
     plan,
     hasAccess: status === Status.ACTIVE || isInGrace,
-    isTrial:
+    isFreeTrial:
       status === Status.ACTIVE && transaction.offerDiscountType === OfferDiscountType.FREE_TRIAL,
     willRenew: renewal.autoRenewStatus === AutoRenewStatus.ON,
     periodEnd: periodEndMs === undefined ? null : new Date(periodEndMs),
@@ -135,7 +135,7 @@ export function createAppleVerifier(clients: AppleClients): PurchaseVerifier {
       for (const environment of ENVIRONMENTS) {
         const transaction = await decodeProof(clients[environment], signedTransaction);
         const reference = transaction?.originalTransactionId;
-        if (reference !== undefined && findPlan(transaction?.productId) !== undefined) {
+        if (reference !== undefined && findBillingPeriod(transaction?.productId) !== null) {
           // A signature stays valid after a refund or expiry, so only the API gives the state.
           const entitlement = await fetchEntitlement(clients[environment], reference, now);
           return entitlement === null

@@ -1,10 +1,10 @@
 import type { Entitlement } from '@/contract/entitlement';
-import { BUNDLE_ID } from '@/contract/products';
+import { BUNDLE_ID, findBillingPeriod } from '@/contract/products';
 import { gaxios, JWT, type AuthClient } from 'google-auth-library';
 import { z } from 'zod';
 
 import type { GoogleConfig } from '../config';
-import { buildEntitlement, findPlan, type PurchaseVerifier } from './purchase';
+import { buildEntitlement, type PurchaseVerifier } from './purchase';
 
 /** Google answers 410 from 60 days after a subscription has expired. */
 const GONE_STATUS = 410;
@@ -73,8 +73,8 @@ function mapSubscription(
   const [item] = lineItems.toSorted(
     (first, second) => (second.expiryTime?.getTime() ?? 0) - (first.expiryTime?.getTime() ?? 0),
   );
-  const plan = findPlan(item?.productId);
-  if (item === undefined || plan === undefined || UNPAID_STATES.includes(subscriptionState)) {
+  const plan = findBillingPeriod(item?.productId);
+  if (item === undefined || plan === null || UNPAID_STATES.includes(subscriptionState)) {
     return null;
   }
   const periodEnd = item.expiryTime ?? null;
@@ -83,7 +83,7 @@ function mapSubscription(
   const state = {
     plan,
     hasAccess: ACCESS_STATES.includes(subscriptionState) || isCanceledBeforeExpiry,
-    isTrial: Boolean(item.offerPhase?.freeTrial),
+    isFreeTrial: Boolean(item.offerPhase?.freeTrial),
     willRenew: item.autoRenewingPlan?.autoRenewEnabled === true,
     periodEnd,
   };

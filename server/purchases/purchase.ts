@@ -1,5 +1,5 @@
-import { billingPeriodSchema, type BillingPeriod, type Entitlement } from '@/contract/entitlement';
-import { PRODUCT_IDS, type PurchaseProof } from '@/contract/products';
+import { getSubscribedStatus, type BillingPeriod, type Entitlement } from '@/contract/entitlement';
+import type { PurchaseProof } from '@/contract/products';
 
 export interface Purchase {
   store: PurchaseProof['store'];
@@ -25,31 +25,17 @@ export type PurchaseVerifiers = Record<Purchase['store'], PurchaseVerifier | nul
 interface SubscriptionState {
   plan: BillingPeriod;
   hasAccess: boolean;
-  isTrial: boolean;
+  isFreeTrial: boolean;
   willRenew: boolean;
   periodEnd: Date | null;
-}
-
-export function findPlan(productId: string | undefined): BillingPeriod | undefined {
-  return billingPeriodSchema.options.find((plan) => PRODUCT_IDS[plan] === productId);
-}
-
-function getStatus({ hasAccess, isTrial, willRenew }: SubscriptionState): Entitlement['status'] {
-  if (!hasAccess) {
-    return 'expired';
-  }
-  if (!willRenew) {
-    return 'canceled';
-  }
-  return isTrial ? 'trialing' : 'active';
 }
 
 export function buildEntitlement(state: SubscriptionState, now: Date): Entitlement {
   const currentPeriodEnd = state.periodEnd?.toISOString() ?? null;
   return {
-    status: getStatus(state),
+    status: state.hasAccess ? getSubscribedStatus(state) : 'expired',
     plan: state.plan,
-    trialEndsAt: state.isTrial ? currentPeriodEnd : null,
+    trialEndsAt: state.isFreeTrial ? currentPeriodEnd : null,
     currentPeriodEnd,
     checkedAt: now.toISOString(),
   };

@@ -1,10 +1,14 @@
 import { z } from 'zod';
 
 import { DAY_MS } from '@/constants/time';
-import { buildEmptyEntitlement, type BillingPeriod } from '@/contract/entitlement';
-import { PRODUCT_IDS } from '@/contract/products';
-import { findBillingPeriod, getNextRenewal, parseTrialDays } from '@/domain/billingPeriod';
-import { getSubscribedStatus, toCachedEntitlement } from '@/domain/entitlement';
+import {
+  buildEmptyEntitlement,
+  getSubscribedStatus,
+  type BillingPeriod,
+} from '@/contract/entitlement';
+import { findBillingPeriod, PRODUCT_IDS } from '@/contract/products';
+import { getNextRenewal, parseTrialDays } from '@/domain/billingPeriod';
+import { toCachedEntitlement } from '@/domain/entitlement';
 import {
   billingPlanSchema,
   type BillingPlan,

@@ -1,8 +1,8 @@
 import { BILLING_PERIODS } from '@/content/subscription';
-import { buildEmptyEntitlement } from '@/contract/entitlement';
-import { PRODUCT_IDS } from '@/contract/products';
-import { findBillingPeriod, parseTrialDays } from '@/domain/billingPeriod';
-import { getSubscribedStatus, toCachedEntitlement } from '@/domain/entitlement';
+import { buildEmptyEntitlement, getSubscribedStatus } from '@/contract/entitlement';
+import { findBillingPeriod, PRODUCT_IDS } from '@/contract/products';
+import { parseTrialDays } from '@/domain/billingPeriod';
+import { toCachedEntitlement } from '@/domain/entitlement';
 import type { BillingPlan, CachedEntitlement, StoreEntitlement } from '@/types/billing';
 import type { StoreKitProduct, StoreKitTransaction } from '@/types/nativeBilling';
 

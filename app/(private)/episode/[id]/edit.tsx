@@ -2,22 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EpisodeForm } from '@/components/episode/EpisodeForm';
-import { RecordLoader } from '@/components/ui/RecordLoader';
-import { useAppStore } from '@/hooks/useAppStore';
+import { EpisodeLoader } from '@/components/episode/EpisodeLoader';
 
 export default function EditEpisodeScreen(): ReactElement {
-  const { id, focus } = useLocalSearchParams<{ id: string; focus?: string }>();
-  const findEpisodeDetail = useAppStore('episode', (state) => state.findEpisodeDetail);
+  const { focus } = useLocalSearchParams<{ focus?: string }>();
 
   return (
-    <RecordLoader
-      title="Edit episode"
-      id={id}
-      findRecord={findEpisodeDetail}
-      icon="log"
-      missingTitle="This episode isn’t here"
-    >
+    <EpisodeLoader title="Edit episode">
       {({ episode }) => <EpisodeForm episode={episode} shouldFocusFear={focus === 'fear'} />}
-    </RecordLoader>
+    </EpisodeLoader>
   );
 }

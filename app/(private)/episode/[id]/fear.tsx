@@ -1,23 +1,12 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { EpisodeLoader } from '@/components/episode/EpisodeLoader';
 import { FearForm } from '@/components/episode/FearForm';
-import { RecordLoader } from '@/components/ui/RecordLoader';
-import { useAppStore } from '@/hooks/useAppStore';
 
 export default function FearScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const findEpisodeDetail = useAppStore('episode', (state) => state.findEpisodeDetail);
-
   return (
-    <RecordLoader
-      title="One question"
-      id={id}
-      findRecord={findEpisodeDetail}
-      icon="log"
-      missingTitle="This episode isn’t here"
-    >
-      {() => <FearForm episodeId={id} />}
-    </RecordLoader>
+    <EpisodeLoader title="One question">
+      {({ episode }) => <FearForm episodeId={episode.id} />}
+    </EpisodeLoader>
   );
 }
