@@ -40,7 +40,7 @@ export function DefusionStageContent({
           />
           <DefusionField
             label="The thought"
-            placeholder="Everyone is tired of me"
+            placeholder="One sentence is enough."
             value={answers.thought}
             onChangeText={(thought) => onChange({ thought })}
             multiline

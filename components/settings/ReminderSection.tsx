@@ -40,7 +40,7 @@ export function ReminderSection(): ReactElement {
       {isEnabled && permission !== 'granted' ? (
         <SettingsRow
           icon="notifications-off-outline"
-          label="Not allowed on this phone"
+          label="Needs your permission"
           description="Follow-ups still appear on Home."
           value="Enable"
           onPress={enable.run}

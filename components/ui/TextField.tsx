@@ -99,7 +99,7 @@ export function TextField({
           {error}
         </AppText>
       ) : null}
-      {hasCounter ? (
+      {hasCounter && !error ? (
         <AppText
           variant="caption"
           color={isOverLimit ? errorColor : theme.textMuted}

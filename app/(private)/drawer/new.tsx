@@ -83,8 +83,7 @@ export default function NewDraftScreen(): ReactElement {
           autoFocus
           value={values.body}
           onChangeText={(body) => updateValues({ body })}
-          // The error replaces the counter, which leaves the text more room above the keyboard.
-          limit={bodyError === null ? TEXT_LIMITS.draft : undefined}
+          limit={TEXT_LIMITS.draft}
           isCounterAlwaysVisible
           error={bodyError}
           containerStyle={styles.fill}
