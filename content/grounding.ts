@@ -1,6 +1,6 @@
 import type { IconName } from '@/types/icons';
 
-export interface GroundingSense {
+interface GroundingSense {
   count: number;
   name: string;
   title: string;

@@ -17,7 +17,7 @@ const previewParametersSchema = z.object({
   database: z.enum(STORAGE_MODES).default('ok'),
 });
 
-export interface DevEnvironment {
+interface DevEnvironment {
   fakes: Fakes;
   services: Services;
 }

@@ -16,7 +16,7 @@ const CHECK_IN_DAY_COUNT = 14;
 const QUIET_START_HOUR = 22;
 const QUIET_END_HOUR = 8;
 
-export interface ScheduleState extends NotificationSources {
+interface ScheduleState extends NotificationSources {
   /** Null before onboarding. */
   profile: { checkInTime: string | null } | null;
   areNotificationsEnabled: boolean;

@@ -17,7 +17,7 @@ const PUNCTUATION_PATTERN = /[\s()./\u2010-\u2015\u2212-]/g;
 
 export type PhoneNumberProblem = 'multipleNumbers' | 'invalidCharacters' | 'tooShort' | 'tooLong';
 
-export type ParsedPhoneNumber =
+type ParsedPhoneNumber =
   { isValid: true; url: string } | { isValid: false; problem: PhoneNumberProblem };
 
 function countDigits(text: string): number {

@@ -20,7 +20,7 @@ const entrySchema = z.object({ id: z.string(), text: z.string(), phoneNumber: z.
 /** One row of a part's form, as typed. */
 export type SafetyPlanEntry = z.infer<typeof entrySchema>;
 
-export interface EntryErrors {
+interface EntryErrors {
   text: string | null;
   phoneNumber: string | null;
 }
@@ -29,7 +29,7 @@ export function createEntry(id: string, text = ''): SafetyPlanEntry {
   return { id, text, phoneNumber: '' };
 }
 
-export function isEntryBlank({ text, phoneNumber }: SafetyPlanEntry): boolean {
+function isEntryBlank({ text, phoneNumber }: SafetyPlanEntry): boolean {
   return text.trim() === '' && phoneNumber.trim() === '';
 }
 

@@ -7,7 +7,7 @@ export const SOS_BREATH_COUNT = 4;
 export const SOS_PLAN_STEP_COUNT = 3;
 
 /** One screen of SOS. Steps 1 and 3 consist of several stages. */
-export interface SosStage {
+interface SosStage {
   kind:
     | 'category'
     | 'intensityBefore'

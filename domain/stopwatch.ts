@@ -1,4 +1,4 @@
-export interface Stopwatch {
+interface Stopwatch {
   start(): void;
   stop(): void;
   /** Sets the elapsed time to zero without starting or stopping. */

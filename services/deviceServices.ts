@@ -22,7 +22,7 @@ import { screenReader } from './device/screenReader';
 import { getSystemSettings } from './device/systemSettings';
 import { tokenStorage } from './device/tokenStorage';
 
-export type DeviceServices = Omit<Services, 'api' | 'DateTimeInput' | 'WebPageView'>;
+type DeviceServices = Omit<Services, 'api' | 'DateTimeInput' | 'WebPageView'>;
 
 export function createDeviceServices(): DeviceServices {
   return {

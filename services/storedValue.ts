@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '@/types/device';
 
 const KEY_PREFIX = 'leeward.';
 
-export interface StoredValue<Value> {
+interface StoredValue<Value> {
   /** Resolves to null only when the key is absent. A failed read or an invalid value rejects. */
   read(): Promise<Value | null>;
   write(value: Value): Promise<void>;

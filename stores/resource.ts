@@ -33,7 +33,7 @@ interface PagedLoaderOptions<Item> {
   setResource: (resource: Resource<PagedList<Item>>) => void;
 }
 
-export interface PagedLoader {
+interface PagedLoader {
   /** Reads again as many rows as the list holds, and at least one page. */
   reload: () => Promise<void>;
   loadNextPage: () => Promise<void>;

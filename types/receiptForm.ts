@@ -6,7 +6,6 @@ import { receiptSchema, type Receipt } from './receipt';
 export type ReceiptKind = Receipt['kind'];
 
 export const receiptFormSchema = z.object({ text: z.string(), kind: receiptSchema.shape.kind });
-export type ReceiptFormValues = z.infer<typeof receiptFormSchema>;
 
 export interface ReceiptSubmission {
   /** Identifies the unsaved values that the save erases. */

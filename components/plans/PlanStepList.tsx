@@ -11,7 +11,7 @@ import { useHaptics } from '@/hooks/useHaptics';
 import { useServices } from '@/hooks/useServices';
 
 /** id keeps a field's focus and state with its text when steps move. */
-export interface EditableStep {
+interface EditableStep {
   id: string;
   text: string;
 }

@@ -4,7 +4,7 @@ import { loadEnvironment } from '@/server/config';
 import { createDatabase } from '@/server/database/database';
 import { runMigrations } from '@/server/database/migrate';
 
-export interface DatabaseSchema {
+interface DatabaseSchema {
   /** A connection string whose search path is this schema. */
   url: string;
   drop(): Promise<void>;

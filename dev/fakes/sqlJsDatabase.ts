@@ -1,7 +1,7 @@
 import type { SqlConnection, SqlValue } from '@/types/database';
 import initSqlJs from 'sql.js';
 
-export interface SqlJsDatabase {
+interface SqlJsDatabase {
   /** Every connection shares one in-memory file, which outlives closeAsync. */
   openDatabase(): Promise<SqlConnection>;
   selectRows<Row>(sql: string, parameters?: SqlValue[]): Row[];

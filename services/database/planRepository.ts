@@ -11,7 +11,7 @@ const LATEST_EDIT_FIRST = 'ORDER BY updatedAt DESC, id';
 
 export type PlanRow = Omit<Plan, 'steps' | 'isStarter'> & { steps: string; isStarter: number };
 
-export function toPlanRow(plan: Plan): PlanRow {
+function toPlanRow(plan: Plan): PlanRow {
   return { ...plan, steps: JSON.stringify(plan.steps), isStarter: Number(plan.isStarter) };
 }
 

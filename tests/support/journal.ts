@@ -7,7 +7,7 @@ import { pressAnswer, pressControl, runAndFlush, typeText } from './app';
 import { FEAR_QUESTION } from './sos';
 import type { TestEnvironment } from './testEnvironment';
 
-export const FEAR_TEXT = 'They will stop replying';
+const FEAR_TEXT = 'They will stop replying';
 export const FOLLOW_UP_CARD = /^What actually happened\?/;
 
 export async function adjustSlider(label: string, actionName: 'increment' | 'decrement') {
