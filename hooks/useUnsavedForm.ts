@@ -9,10 +9,8 @@ import { useIsUnlocked } from './useIsUnlocked';
 interface UnsavedFormResult<Values> {
   values: Values;
   updateValues: (changes: Partial<Values>) => void;
-  /** Removes the stored copy after the real save. */
+  /** Removes the stored copy after the real save or a discard. */
   deleteStoredValues: () => void;
-  /** Removes discarded input, also from the bytes of the database file. */
-  eraseStoredValues: () => void;
 }
 
 /**
@@ -23,10 +21,7 @@ interface UnsavedFormResult<Values> {
 export function useUnsavedForm<Values extends object>(
   form: UnsavedForm<Values>,
 ): UnsavedFormResult<Values> {
-  const { readValues, writeValues, deleteValues, eraseValues } = useAppStore(
-    'unsavedForm',
-    (state) => state,
-  );
+  const { readValues, writeValues, deleteValues } = useAppStore('unsavedForm', (state) => state);
   const isUnlocked = useIsUnlocked();
   const [values, setValues] = useState(form.initialValues);
   const hasEditsRef = useRef(false);
@@ -52,6 +47,5 @@ export function useUnsavedForm<Values extends object>(
       ignoreRejection(writeValues(form.id, nextValues));
     },
     deleteStoredValues: () => ignoreRejection(deleteValues(form.id)),
-    eraseStoredValues: () => ignoreRejection(eraseValues(form.id)),
   };
 }

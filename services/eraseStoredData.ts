@@ -23,7 +23,8 @@ export async function eraseStoredData({
   // First, because a database write on a full disk needs the space that this frees.
   await fileTransfer.deleteTemporaryFiles();
   await fileTransfer.deleteImageCaches();
-  await database.erase(resetTables);
+  await database.write(resetTables);
+  await database.vacuum();
   for (const fileName of await photoStorage.listFileNames()) {
     await photoStorage.deletePhoto(fileName);
   }

@@ -1,13 +1,11 @@
 import { getEditFormId } from '@/domain/receipt';
-import type { Database } from '@/types/database';
-import type { Receipt } from '@/types/receipt';
+import type { Database, SqlOperation } from '@/types/database';
 import type { ReceiptSaveResult, ReceiptSubmission } from '@/types/receiptForm';
 import type { Services } from '@/types/services';
 
 import { findReceipt, listPhotoFileNames, upsertReceipt } from './database/receiptRepository';
 import { deleteRow } from './database/rows';
 import { deleteUnsavedForm } from './database/unsavedFormRepository';
-import { writeEdit } from './database/writeEdit';
 
 interface Dependencies extends Pick<Services, 'generateId' | 'photoStorage'> {
   database: Database;
@@ -55,40 +53,34 @@ export function createReceiptService({
     }
   }
 
-  function readReceipt(id: string): Promise<Receipt | null> {
-    return database.read((connection) => findReceipt(connection, id));
+  /** Runs operation, then releases the photo that the receipt with id had before. */
+  async function changeReceipt(id: string, operation: SqlOperation<void>): Promise<void> {
+    const previousReceipt = await database.read((connection) => findReceipt(connection, id));
+    await database.write(operation);
+    await releasePhoto(previousReceipt?.photoUri ?? null);
   }
 
   return {
     async saveReceipt({ formId, receipt, pickedPhoto }) {
-      const storedReceipt = await readReceipt(receipt.id);
       const newFileName = pickedPhoto === null ? null : await tryWritePhoto(pickedPhoto.bytes);
       const photoUri = newFileName ?? receipt.photoUri;
       try {
-        await writeEdit(
-          database,
-          [[storedReceipt?.text ?? null, receipt.text]],
-          async (connection) => {
-            await upsertReceipt(connection, { ...receipt, photoUri });
-            await deleteUnsavedForm(connection, formId);
-          },
-        );
+        await changeReceipt(receipt.id, async (connection) => {
+          await upsertReceipt(connection, { ...receipt, photoUri });
+          await deleteUnsavedForm(connection, formId);
+        });
       } catch (error) {
         await releasePhoto(newFileName);
         throw error;
       }
-      await releasePhoto(storedReceipt?.photoUri ?? null);
       return pickedPhoto !== null && newFileName === null ? 'savedWithoutPhoto' : 'saved';
     },
 
-    async deleteReceipt(id) {
-      const storedReceipt = await readReceipt(id);
-      await database.erase(async (connection) => {
+    deleteReceipt: (id) =>
+      changeReceipt(id, async (connection) => {
         await deleteRow(connection, 'receipts', id);
         await deleteUnsavedForm(connection, getEditFormId(id));
-      });
-      await releasePhoto(storedReceipt?.photoUri ?? null);
-    },
+      }),
 
     deleteOrphanedPhotos: async () => deleteUnreferencedPhotos(await photoStorage.listFileNames()),
   };

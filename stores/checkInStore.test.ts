@@ -76,9 +76,7 @@ describe.each([
   it('is refused by the store', async () => {
     const { updateCheckIn } = await createTestStore();
 
-    await expect(updateCheckIn(buildCheckIn(), checkIn)).rejects.toMatchObject({
-      issues: [{ path: [field] }],
-    });
+    await expect(updateCheckIn(checkIn)).rejects.toMatchObject({ issues: [{ path: [field] }] });
   });
 
   it('is refused by the database', async () => {

@@ -6,7 +6,6 @@ import { createStore, type StoreApi } from 'zustand';
 import { buildWeekStrip, getWeekRange, type WeekStripDay } from '@/domain/checkIn';
 import { findCheckIn, listCheckIns, upsertCheckIn } from '@/services/database/checkInRepository';
 import { countRows, deleteRow } from '@/services/database/rows';
-import { writeEdit } from '@/services/database/writeEdit';
 import type { CheckIn, Mood } from '@/types/checkIn';
 import type { Resource } from '@/types/resource';
 import { formatLocalDate } from '@/utils/dates';
@@ -31,7 +30,7 @@ export interface CheckInState {
   listMonthCheckIns: (monthStartDate: string) => Promise<CheckIn[]>;
   /** Creates today's check-in, or replaces its mood and keeps its note. */
   saveTodayMood: (mood: Mood) => Promise<void>;
-  updateCheckIn: (storedCheckIn: CheckIn, changes: Pick<CheckIn, 'mood' | 'note'>) => Promise<void>;
+  updateCheckIn: (checkIn: CheckIn) => Promise<void>;
   deleteCheckIn: (id: string) => Promise<void>;
 }
 
@@ -77,11 +76,9 @@ export function createCheckInStore({
       });
     },
 
-    updateCheckIn: (storedCheckIn, changes) =>
-      writeEdit(database, [[storedCheckIn.note, changes.note]], (connection) =>
-        upsertCheckIn(connection, { ...storedCheckIn, ...changes }),
-      ),
+    // An edit can remove the note, which must also leave the write-ahead log.
+    updateCheckIn: (checkIn) => database.write((connection) => upsertCheckIn(connection, checkIn)),
 
-    deleteCheckIn: (id) => database.erase((connection) => deleteRow(connection, 'check_ins', id)),
+    deleteCheckIn: (id) => database.write((connection) => deleteRow(connection, 'check_ins', id)),
   }));
 }

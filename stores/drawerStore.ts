@@ -9,8 +9,10 @@ import {
   upsertDraft,
 } from '@/services/database/draftRepository';
 import { deleteUnsavedForm } from '@/services/database/unsavedFormRepository';
+import type { SqlOperation } from '@/types/database';
 import type { Draft } from '@/types/draft';
 import type { PagedList, Resource } from '@/types/resource';
+import { ignoreRejection } from '@/utils/promises';
 import { trimToNull } from '@/utils/text';
 
 import type { FeatureDependencies } from './featureDependencies';
@@ -28,6 +30,7 @@ export interface DrawerState {
   /** Copies the body to the clipboard and releases draft. Rejects while its timer is running. */
   copyDraft: (draft: Draft) => Promise<void>;
   deleteDraft: (id: string) => Promise<void>;
+  discardUnparkedDraft: () => Promise<void>;
 }
 
 export function createDrawerStore({
@@ -35,6 +38,12 @@ export function createDrawerStore({
   clock,
   database,
 }: Dependencies): StoreApi<DrawerState> {
+  /** Resolves at the commit. A failed vacuum repeats when the app enters the background. */
+  async function eraseText(operation: SqlOperation<void>): Promise<void> {
+    await database.write(operation);
+    ignoreRejection(database.vacuum());
+  }
+
   return createStore<DrawerState>()((set, get) => {
     const draftLoader = createPagedLoader<Draft>({
       fetchPage: (request) => database.read((connection) => listDrafts(connection, request)),
@@ -71,7 +80,9 @@ export function createDrawerStore({
         );
       },
 
-      deleteDraft: (id) => database.erase((connection) => markDraftDeleted(connection, id)),
+      deleteDraft: (id) => eraseText((connection) => markDraftDeleted(connection, id)),
+      discardUnparkedDraft: () =>
+        eraseText((connection) => deleteUnsavedForm(connection, DRAFT_FORM.id)),
     };
   });
 }

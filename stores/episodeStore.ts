@@ -16,8 +16,6 @@ import {
   listCustomTriggers,
 } from '@/services/database/triggerRepository';
 import { deleteUnsavedForm } from '@/services/database/unsavedFormRepository';
-import { writeEdit } from '@/services/database/writeEdit';
-import type { Episode } from '@/types/episode';
 import {
   QUICK_LOG_FORM,
   type EpisodeFormValues,
@@ -51,7 +49,7 @@ export interface EpisodeState {
   /** Also deletes the unsaved copy of the form, in the same transaction. */
   saveFearedOutcome: (id: string, text: string) => Promise<void>;
   removeFearedOutcome: (id: string) => Promise<void>;
-  editEpisode: (storedEpisode: Episode, values: EpisodeFormValues) => Promise<void>;
+  editEpisode: (id: string, values: EpisodeFormValues) => Promise<void>;
   deleteEpisode: (id: string) => Promise<void>;
   /** Resolves to the id of the new trigger, or of an existing one with the same label. */
   addTrigger: (label: string) => Promise<string>;
@@ -118,29 +116,23 @@ export function createEpisodeStore({
         ),
 
       removeFearedOutcome: (id) =>
-        database.erase((connection) =>
+        database.write((connection) =>
           updateEpisode(connection, id, (episode) => applyFearedOutcome(episode, '')),
         ),
 
-      editEpisode: ({ id, note, fearedOutcome }, values) =>
-        writeEdit(
-          database,
-          [
-            [note, values.note],
-            [fearedOutcome, values.fearedOutcome],
-          ],
-          (connection) =>
-            updateEpisode(connection, id, (episode) => applyEpisodeForm(episode, values)),
+      editEpisode: (id, values) =>
+        database.write((connection) =>
+          updateEpisode(connection, id, (episode) => applyEpisodeForm(episode, values)),
         ),
 
-      deleteEpisode: (id) => database.erase((connection) => deleteEpisode(connection, id)),
+      deleteEpisode: (id) => database.write((connection) => deleteEpisode(connection, id)),
 
       addTrigger(label) {
         const trigger = { id: generateId(), label, createdAt: clock.getNow().toISOString() };
         return database.write((connection) => findOrInsertTrigger(connection, trigger));
       },
 
-      deleteTrigger: (id) => database.erase((connection) => deleteCustomTrigger(connection, id)),
+      deleteTrigger: (id) => database.write((connection) => deleteCustomTrigger(connection, id)),
     };
   });
 }

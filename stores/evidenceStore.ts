@@ -8,7 +8,6 @@ import {
 } from '@/services/database/followUpRepository';
 import { countOutcomes } from '@/services/database/patternRepository';
 import { deleteRow } from '@/services/database/rows';
-import { writeEdit } from '@/services/database/writeEdit';
 import type { Evidence, OutcomeCounts } from '@/types/evidence';
 import type { EvidenceFormValues, FollowUp } from '@/types/followUp';
 import type { PagedList, Resource } from '@/types/resource';
@@ -53,18 +52,12 @@ export function createEvidenceStore({ clock, database }: Dependencies): StoreApi
       findPrediction: (id) => database.read((connection) => findManualEvidence(connection, id)),
 
       savePrediction: (evidence, values) =>
-        writeEdit(
-          database,
-          [
-            [evidence.prediction, values.prediction],
-            [evidence.outcomeNote, values.outcome === null ? null : values.outcomeNote],
-          ],
-          (connection) =>
-            saveFollowUp(connection, applyEvidenceForm(evidence, values, clock.getNow())),
+        database.write((connection) =>
+          saveFollowUp(connection, applyEvidenceForm(evidence, values, clock.getNow())),
         ),
 
       deletePrediction: (id) =>
-        database.erase((connection) => deleteRow(connection, 'evidence', id)),
+        database.write((connection) => deleteRow(connection, 'evidence', id)),
     };
   });
 }

@@ -9,7 +9,6 @@ import {
 } from '@/services/database/followUpRepository';
 import { countOutcomes } from '@/services/database/patternRepository';
 import { getSosPlan } from '@/services/database/planRepository';
-import { writeEdit } from '@/services/database/writeEdit';
 import type { Outcome, OutcomeCounts } from '@/types/evidence';
 import type { FollowUp, FollowUpAnswer, PostponeAction } from '@/types/followUp';
 import type { Plan } from '@/types/plan';
@@ -31,7 +30,7 @@ export interface FollowUpState {
   dueFollowUp: Resource<FollowUp | null>;
   loadDueFollowUp: () => Promise<void>;
   findFollowUp: (id: string) => Promise<FollowUp | null>;
-  answerFollowUp: (storedFollowUp: FollowUp, answer: FollowUpAnswer) => Promise<AnswerResult>;
+  answerFollowUp: (id: string, answer: FollowUpAnswer) => Promise<AnswerResult>;
   /** Resolves to the new dismissCount. */
   postponeFollowUp: (id: string, action: PostponeAction) => Promise<number>;
 }
@@ -47,8 +46,9 @@ export function createFollowUpStore({ clock, database }: Dependencies): StoreApi
 
     findFollowUp: (id) => database.read((connection) => findFollowUp(connection, id)),
 
-    answerFollowUp: ({ id, outcomeNote }, answer) =>
-      writeEdit(database, [[outcomeNote, answer.outcomeNote]], async (connection) => {
+    // A new answer can replace an earlier note, so the write erases.
+    answerFollowUp: (id, answer) =>
+      database.write(async (connection) => {
         const followUp = await getFollowUp(connection, id);
         await saveFollowUp(connection, applyAnswer(followUp, answer, clock.getNow()));
         return {

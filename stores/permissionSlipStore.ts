@@ -50,7 +50,7 @@ export function createPermissionSlipStore({
       saveSlip: (slip) => database.write((connection) => upsertSlip(connection, slip)),
       recordUse: (id) => database.write((connection) => incrementUsedCount(connection, id)),
       deleteSlip: (id) =>
-        database.erase((connection) => deleteRow(connection, 'permission_slips', id)),
+        database.write((connection) => deleteRow(connection, 'permission_slips', id)),
     };
   });
 }

@@ -40,7 +40,7 @@ export function createPlanStore({
     findPlanDetail: (id) => database.read((connection) => findPlanDetail(connection, id)),
     savePlan: (plan) =>
       database.write((connection) => upsertSosPlan(connection, plan, clock.getNow())),
-    deletePlan: (id) => database.erase((connection) => deleteRow(connection, 'plans', id)),
+    deletePlan: (id) => database.write((connection) => deleteRow(connection, 'plans', id)),
     restoreStarters: () =>
       database.write((connection) => restoreStarterPlans(connection, generateId)),
   }));

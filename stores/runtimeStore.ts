@@ -17,6 +17,7 @@ export interface RuntimeState {
   now: Date;
   systemSettings: SystemSettings;
   isScreenReaderEnabled: boolean;
+  vacuumDatabase: () => Promise<void>;
   subscribeToDevice: () => Unsubscribe;
 }
 
@@ -33,6 +34,7 @@ export function createRuntimeStore({
     now: clock.getNow(),
     systemSettings: getSystemSettings(),
     isScreenReaderEnabled: false,
+    vacuumDatabase: database.vacuum,
 
     subscribeToDevice() {
       const subscriptions = [

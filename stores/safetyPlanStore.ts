@@ -19,7 +19,7 @@ export interface SafetyPlanState {
 export function createSafetyPlanStore({
   database,
 }: Pick<FeatureDependencies, 'database'>): StoreApi<SafetyPlanState> {
-  return createStore<SafetyPlanState>()((set, get) => ({
+  return createStore<SafetyPlanState>()((set) => ({
     items: LOADING,
     loadItems: createResourceLoader(
       () => database.read(listSafetyPlanItems),
@@ -27,17 +27,9 @@ export function createSafetyPlanStore({
     ),
 
     async savePart(part, entries) {
-      const { items } = get();
-      const partItems = buildPartItems(part, entries);
-      const keptIds = partItems.map(({ id }) => id);
-      const hasDeletedItem =
-        items.status === 'ready' &&
-        items.data.some((item) => item.part === part && !keptIds.includes(item.id));
-      const runTransaction = hasDeletedItem ? database.erase : database.write;
-
       // The next form starts from items, so they are read with the write and cannot be outdated.
-      const data = await runTransaction(async (connection) => {
-        await replacePartItems(connection, part, partItems);
+      const data = await database.write(async (connection) => {
+        await replacePartItems(connection, part, buildPartItems(part, entries));
         await deleteUnsavedForm(connection, getPartFormId(part));
         return listSafetyPlanItems(connection);
       });

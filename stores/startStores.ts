@@ -35,6 +35,9 @@ export function startStores(stores: Stores): Unsubscribe {
         stores.lock.getState().handleAppStatus(appStatus);
         if (appStatus === 'active') {
           handleForeground();
+        } else if (appStatus === 'background' && isReady()) {
+          // No screen waits for the database now. A failed vacuum repeats the next time.
+          ignoreRejection(stores.runtime.getState().vacuumDatabase());
         }
       }
     }),

@@ -13,7 +13,6 @@ export interface UnsavedFormState {
   readValues: <Values>(form: UnsavedForm<Values>) => Promise<Values | null>;
   writeValues: (formId: string, values: unknown) => Promise<void>;
   deleteValues: (formId: string) => Promise<void>;
-  eraseValues: (formId: string) => Promise<void>;
 }
 
 export function createUnsavedFormStore({
@@ -25,6 +24,5 @@ export function createUnsavedFormStore({
     writeValues: (formId, values) =>
       database.writeSilently((connection) => upsertUnsavedForm(connection, formId, values)),
     deleteValues: (formId) => database.write((connection) => deleteUnsavedForm(connection, formId)),
-    eraseValues: (formId) => database.erase((connection) => deleteUnsavedForm(connection, formId)),
   }));
 }

@@ -18,8 +18,8 @@ export interface Database {
   write<Result>(operation: SqlOperation<Result>): Promise<Result>;
   /** Like write, without notifying. For data that no list or total shows. */
   writeSilently<Result>(operation: SqlOperation<Result>): Promise<Result>;
-  /** Like write, and then rewrites the file so that no deleted text remains in it. */
-  erase<Result>(operation: SqlOperation<Result>): Promise<Result>;
+  /** Rewrites the file without deleted or replaced text. Its time grows with the file's size. */
+  vacuum(): Promise<void>;
   subscribe(listener: () => void): () => void;
   /** Abandons the connection, even when an operation hangs. The next operation opens a new one. */
   disconnect(): void;

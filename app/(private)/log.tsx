@@ -27,7 +27,7 @@ export default function QuickLogScreen(): ReactElement {
   const saveQuickLog = useAppStore('episode', (state) => state.saveQuickLog);
   const playHaptic = useHaptics();
   const [episodeId] = useState(useServices().generateId);
-  const { values, updateValues, eraseStoredValues } = useUnsavedForm(QUICK_LOG_FORM);
+  const { values, updateValues, deleteStoredValues } = useUnsavedForm(QUICK_LOG_FORM);
   const guard = useLeaveGuard(!shallow(values, QUICK_LOG_FORM.initialValues));
   const isIncomplete = values.category === null || values.intensityBefore === null;
 
@@ -78,7 +78,7 @@ export default function QuickLogScreen(): ReactElement {
         value={values.note}
         onChangeText={(note) => updateValues({ note })}
       />
-      <DiscardSheet guard={guard} onDiscard={eraseStoredValues} />
+      <DiscardSheet guard={guard} onDiscard={deleteStoredValues} />
     </Screen>
   );
 }

@@ -43,7 +43,7 @@ export function CheckInSheet({ checkIn, onClose }: CheckInSheetProps): ReactElem
   };
 
   const save = useAsyncAction(async () => {
-    await updateCheckIn(checkIn, { mood, note });
+    await updateCheckIn({ ...checkIn, mood, note });
     showSnackbar('Check-in saved');
     onClose();
   });

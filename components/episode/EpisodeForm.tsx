@@ -53,7 +53,7 @@ export function EpisodeForm({ episode, shouldFocusFear }: EpisodeFormProps): Rea
   }
 
   async function handleSave(): Promise<void> {
-    await editEpisode(episode, values);
+    await editEpisode(episode.id, values);
     setIsConfirmingRemoval(false);
     showSnackbar('Changes saved');
     guard.allowLeave();

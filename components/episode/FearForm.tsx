@@ -32,7 +32,7 @@ export function FearForm({ episodeId }: FearFormProps): ReactElement {
   const isCompactLayout = useIsCompactLayout();
   const canAnswer = useAnswerGuard(episodeId);
   const form = useMemo(() => createFearForm(episodeId), [episodeId]);
-  const { values, updateValues, eraseStoredValues } = useUnsavedForm(form);
+  const { values, updateValues, deleteStoredValues } = useUnsavedForm(form);
   const hasText = trimToNull(values.text) !== null;
   const guard = useLeaveGuard(hasText);
 
@@ -70,7 +70,7 @@ export function FearForm({ episodeId }: FearFormProps): ReactElement {
         <Badge label="Episode saved" tint="green" icon="checkmark" />
       </View>
       <FearQuestion text={values.text} onChangeText={(text) => updateValues({ text })} />
-      <DiscardSheet guard={guard} onDiscard={eraseStoredValues} />
+      <DiscardSheet guard={guard} onDiscard={deleteStoredValues} />
     </Screen>
   );
 }

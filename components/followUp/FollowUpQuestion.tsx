@@ -48,7 +48,7 @@ export function FollowUpQuestion({ followUp, onAnswered }: FollowUpQuestionProps
 
   const save = useAsyncAction(async () => {
     if (outcome !== null) {
-      onAnswered(await answerFollowUp(followUp, { outcome, outcomeNote }));
+      onAnswered(await answerFollowUp(followUp.id, { outcome, outcomeNote }));
     }
   });
 

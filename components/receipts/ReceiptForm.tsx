@@ -52,7 +52,7 @@ export function ReceiptForm({ receipt, isNew = false }: ReceiptFormProps): React
     schema: receiptFormSchema,
     initialValues: { text: receipt.text, kind: receipt.kind },
   }));
-  const { values, updateValues, eraseStoredValues } = useUnsavedForm(form);
+  const { values, updateValues, deleteStoredValues } = useUnsavedForm(form);
   const photoField = usePhotoField(form.id, receipt.photoUri);
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
@@ -123,7 +123,7 @@ export function ReceiptForm({ receipt, isNew = false }: ReceiptFormProps): React
         style={{ fontFamily, fontSize }}
       />
       <PhotoField field={photoField} />
-      <DiscardSheet guard={guard} onDiscard={eraseStoredValues} />
+      <DiscardSheet guard={guard} onDiscard={deleteStoredValues} />
     </Screen>
   );
 }

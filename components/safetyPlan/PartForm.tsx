@@ -42,7 +42,7 @@ export function PartForm({
   const { generateId } = useServices();
   const savePart = useAppStore('safetyPlan', (state) => state.savePart);
   const [form] = useState(() => createPartForm(part, items, generateId()));
-  const { values, updateValues, eraseStoredValues } = useUnsavedForm(form);
+  const { values, updateValues, deleteStoredValues } = useUnsavedForm(form);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isValid = values.entries.every(isEntryValid);
   const guard = useLeaveGuard(hasEntryChanges(values.entries, form.initialValues.entries));
@@ -88,7 +88,7 @@ export function PartForm({
         areErrorsVisible={hasSubmitted}
         onChange={(entries) => updateValues({ entries })}
       />
-      <DiscardSheet guard={guard} onDiscard={eraseStoredValues} />
+      <DiscardSheet guard={guard} onDiscard={deleteStoredValues} />
     </Screen>
   );
 }

@@ -81,3 +81,38 @@ it('reconnects after a failed operation', async () => {
 
   expect(openDatabase).toHaveBeenCalledTimes(2);
 });
+
+describe('vacuum', () => {
+  async function createVacuumedDatabase() {
+    const { database, sqlite } = await createTestDatabase();
+    await database.vacuum();
+    return { database, execAsync: jest.spyOn(await sqlite.openDatabase(), 'execAsync') };
+  }
+
+  it('does nothing without a write since the previous one', async () => {
+    const { database, execAsync } = await createVacuumedDatabase();
+
+    await database.vacuum();
+
+    expect(execAsync).not.toHaveBeenCalled();
+  });
+
+  it.each(['write', 'writeSilently'])('runs again after %s', async (method) => {
+    const { database, execAsync } = await createVacuumedDatabase();
+    await database[method](insertEpisode);
+
+    await database.vacuum();
+
+    expect(execAsync).toHaveBeenLastCalledWith(expect.stringContaining('VACUUM'));
+  });
+
+  it('runs again after a failure', async () => {
+    const { database, execAsync } = await createVacuumedDatabase();
+    await database.write(insertEpisode);
+    execAsync.mockClear().mockRejectedValueOnce(new Error('Simulated failure'));
+
+    await Promise.allSettled([database.vacuum(), database.vacuum()]);
+
+    expect(execAsync.mock.calls.filter(([sql]) => sql.includes('VACUUM'))).toHaveLength(2);
+  });
+});

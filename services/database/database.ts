@@ -8,6 +8,7 @@ const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;
 `;
 
 interface OperationQueue {
@@ -50,9 +51,14 @@ function createOperationQueue(openDatabase: () => Promise<SqlConnection>): Opera
 export function createDatabase(openDatabase: () => Promise<SqlConnection>): Database {
   const listeners = new Set<() => void>();
   let queue = createOperationQueue(openDatabase);
+  // Initially false, because the previous process may have ended before its vacuum.
+  let isVacuumed = false;
 
   function writeSilently<Result>(operation: SqlOperation<Result>): Promise<Result> {
-    return queue.enqueue((connection) => runTransaction(connection, operation));
+    return queue.enqueue((connection) => {
+      isVacuumed = false;
+      return runTransaction(connection, operation);
+    });
   }
 
   async function write<Result>(operation: SqlOperation<Result>): Promise<Result> {
@@ -65,14 +71,14 @@ export function createDatabase(openDatabase: () => Promise<SqlConnection>): Data
     read: (operation) => queue.enqueue(operation),
     write,
     writeSilently,
-    async erase(operation) {
-      const result = await write(operation);
-      // secure_delete misses the stale copies of a row that a page split leaves behind.
-      await queue.enqueue((connection) =>
-        connection.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'),
-      );
-      return result;
-    },
+    vacuum: () =>
+      queue.enqueue(async (connection) => {
+        if (!isVacuumed) {
+          // secure_delete misses the stale copies of a row that a page split leaves behind.
+          await connection.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
+          isVacuumed = true;
+        }
+      }),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -5,12 +5,14 @@ import { buildEpisode } from '@/dev/scenarios/builders';
 
 import {
   advanceClock,
+  backgroundApp,
   launchApp,
   pressControl,
   relaunchApp,
   renderApp,
   typeText,
 } from '../support/app';
+import { readDatabaseFileText } from '../support/databaseFile';
 import { adjustSlider, FOLLOW_UP_CARD, insertFear, logEpisode } from '../support/journal';
 import { createTestEnvironment } from '../support/testEnvironment';
 import { setTimeZone } from '../support/timeZone';
@@ -256,4 +258,15 @@ it('says so when an episode does not exist', async () => {
   await renderApp('onboarded', '/episode/unknown');
 
   expect(screen.getByRole('heading', { name: 'This episode isn’t here' })).toBeVisible();
+});
+
+it('keeps no deleted note in the database file once the app is in the background', async () => {
+  const environment = await renderApp('small');
+  // Without secure_delete, every deleted row stands in for a stale copy from a page split.
+  environment.sqlite.selectRows('PRAGMA secure_delete = OFF');
+  environment.sqlite.selectRows('DELETE FROM episodes');
+
+  await backgroundApp(environment);
+
+  expect(readDatabaseFileText(environment).includes('I kept going over')).toBe(false);
 });

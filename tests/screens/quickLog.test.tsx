@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { pressAnswer, pressControl, relaunchApp, renderApp, typeText } from '../support/app';
+import { readDatabaseFileText } from '../support/databaseFile';
 import { adjustSlider, doublePressButton, fillQuickLog } from '../support/journal';
 import { FEAR_QUESTION } from '../support/sos';
 
@@ -212,6 +213,6 @@ describe('fear question', () => {
     await pressControl('Delete episode');
     await pressControl('Delete');
 
-    expect(Buffer.from(environment.sqlite.exportBytes()).includes('I will be fired')).toBe(false);
+    expect(readDatabaseFileText(environment)).not.toContain('I will be fired');
   });
 });

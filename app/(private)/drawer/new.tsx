@@ -24,7 +24,7 @@ export default function NewDraftScreen(): ReactElement {
   const { lineHeight } = useTextStyle('body');
   const { generateId } = useServices();
   const parkDraft = useAppStore('drawer', (state) => state.parkDraft);
-  const eraseValues = useAppStore('unsavedForm', (state) => state.eraseValues);
+  const discardUnparkedDraft = useAppStore('drawer', (state) => state.discardUnparkedDraft);
   const { values, updateValues } = useUnsavedForm(DRAFT_FORM);
   const [draftId] = useState(generateId);
   const [openSheet, setOpenSheet] = useState<'cooldown' | 'discard' | null>(null);
@@ -51,7 +51,7 @@ export default function NewDraftScreen(): ReactElement {
   }
 
   async function handleDiscard(): Promise<void> {
-    await eraseValues(DRAFT_FORM.id);
+    await discardUnparkedDraft();
     router.dismissTo('/drawer');
   }
 
