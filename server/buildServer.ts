@@ -1,6 +1,6 @@
 import { REQUEST_TIMEOUT_MS, type ErrorResponse } from '@/contract/api';
 import { fastifyRateLimit } from '@fastify/rate-limit';
-import { fastify, type FastifyError, type FastifyInstance } from 'fastify';
+import { fastify, LogController, type FastifyError, type FastifyInstance } from 'fastify';
 
 import { scheduleCleanup } from './cleanup';
 import type { ServerDependencies } from './dependencies';
@@ -19,6 +19,8 @@ export function buildServer(dependencies: ServerDependencies): FastifyInstance {
     requestTimeout: REQUEST_TIMEOUT_MS,
     handlerTimeout: REQUEST_TIMEOUT_MS - SECOND_MS,
     trustProxy: dependencies.trustedProxies,
+    // One line per request, from the onResponse hook, replaces the default two.
+    logController: new LogController({ disableRequestLogging: true }),
     logger: {
       stream: dependencies.logStream,
       // The default serializer logs the IP address and the whole URL.
@@ -41,9 +43,17 @@ export function buildServer(dependencies: ServerDependencies): FastifyInstance {
     }
   });
 
+  server.addHook('onResponse', async (request, { statusCode, elapsedTime }) => {
+    request.log.info({ req: request, statusCode, elapsedTime }, 'Request completed');
+  });
   server.register(fastifyRateLimit, {
     max: DEFAULT_REQUESTS_PER_MINUTE,
     timeWindow: MINUTE_MS,
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     errorResponseBuilder: (_request, { ttl }) =>
       new HttpError('rateLimited', 'Too many requests from this IP address', {
         retryAfterSeconds: Math.ceil(ttl / SECOND_MS),

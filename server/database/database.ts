@@ -8,7 +8,8 @@ const TIMEOUT_MS = 4 * SECOND_MS;
 const OUTAGE_CODE_PATTERN = /^(08|28|3D|53|57)/;
 
 export interface Queryable {
-  query<Row extends QueryResultRow>(sql: string, values?: unknown[]): Promise<Row[]>;
+  /** PostgreSQL parses and plans a statement with a name once per connection. */
+  query<Row extends QueryResultRow>(sql: string, values?: unknown[], name?: string): Promise<Row[]>;
 }
 
 export interface Database extends Queryable {
@@ -25,7 +26,8 @@ function rethrowDriverError(error: unknown): never {
 
 function createQueryable(client: Pool | PoolClient): Queryable {
   return {
-    query: (sql, values) => client.query(sql, values).then(({ rows }) => rows, rethrowDriverError),
+    query: (text, values, name) =>
+      client.query({ text, values, name }).then(({ rows }) => rows, rethrowDriverError),
   };
 }
 

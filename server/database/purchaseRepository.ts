@@ -3,17 +3,17 @@ import type { Entitlement } from '@/contract/entitlement';
 import type { Queryable } from './database';
 import type { Purchase } from '../purchases/purchase';
 
+/** A row of purchases as to_json returns it. */
 interface PurchaseRow {
-  account_id: string;
   store: Purchase['store'];
   reference: string;
   environment: Purchase['environment'];
   replaced_reference: string | null;
   status: Entitlement['status'];
   plan: Entitlement['plan'];
-  trial_ends_at: Date | null;
-  current_period_end: Date | null;
-  checked_at: Date;
+  trial_ends_at: string | null;
+  current_period_end: string | null;
+  checked_at: string;
 }
 
 export interface Account {
@@ -30,9 +30,9 @@ function mapPurchaseRow(row: PurchaseRow): Purchase {
     entitlement: {
       status: row.status,
       plan: row.plan,
-      trialEndsAt: row.trial_ends_at?.toISOString() ?? null,
-      currentPeriodEnd: row.current_period_end?.toISOString() ?? null,
-      checkedAt: row.checked_at.toISOString(),
+      trialEndsAt: row.trial_ends_at && new Date(row.trial_ends_at).toISOString(),
+      currentPeriodEnd: row.current_period_end && new Date(row.current_period_end).toISOString(),
+      checkedAt: new Date(row.checked_at).toISOString(),
     },
   };
 }
@@ -43,20 +43,21 @@ export async function findAccountWithPurchases(
   tokenHash: Buffer,
   now: Date,
 ): Promise<Account | null> {
-  const rows = await database.query<PurchaseRow | { account_id: string; store: null }>(
-    `SELECT sessions.account_id, store, reference, environment, replaced_reference,
-       status, plan, trial_ends_at, current_period_end, checked_at
+  // The driver parses one JSON column faster than nine typed ones.
+  const rows = await database.query<{ account_id: string; purchase: PurchaseRow | null }>(
+    `SELECT sessions.account_id, to_json(purchases) AS purchase
      FROM sessions
      LEFT JOIN purchases ON purchases.account_id = sessions.account_id AND NOT is_retired
      WHERE token_hash = $1 AND expires_at > $2`,
     [tokenHash, now],
+    'find_account_with_purchases',
   );
   if (rows[0] === undefined) {
     return null;
   }
   return {
     id: rows[0].account_id,
-    purchases: rows.filter((row) => row.store !== null).map(mapPurchaseRow),
+    purchases: rows.flatMap(({ purchase }) => (purchase === null ? [] : mapPurchaseRow(purchase))),
   };
 }
 

@@ -4,13 +4,14 @@ import type { FastifyInstance } from 'fastify';
 import { authenticateRequest } from '../auth/sessions';
 import type { ServerDependencies } from '../dependencies';
 import { parseBody } from '../errors';
+import { LOOKUP_ROUTE_OPTIONS } from './rateLimits';
 import { linkPurchase, refreshPurchase, selectEntitlement } from '../purchases/mirror';
 
 export async function registerEntitlementRoutes(
   server: FastifyInstance,
   dependencies: ServerDependencies,
 ): Promise<void> {
-  server.get('/entitlement', async (request) => {
+  server.get('/entitlement', LOOKUP_ROUTE_OPTIONS, async (request) => {
     const account = await authenticateRequest(dependencies, request);
     const purchases = await Promise.all(
       account.purchases.map((purchase) => refreshPurchase(dependencies, purchase, request.log)),
