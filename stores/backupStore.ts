@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { isBackupOfferDue } from '@/domain/backup/offer';
+import { isBackupOfferDue, MIN_ENTRY_COUNT } from '@/domain/backup/offer';
 import { appendPhotoCount, countEntries } from '@/domain/backup/recordCounts';
 import { countStoredRecords } from '@/services/database/backupRepository';
 import { eraseStoredData, type EraseDependencies } from '@/services/eraseStoredData';
@@ -16,8 +16,7 @@ type Dependencies = EraseDependencies & Pick<FeatureDependencies, 'clock' | 'pro
 
 export interface BackupState {
   counts: Resource<RecordCount[]>;
-  /** The data is null while no offer is due. */
-  offer: Resource<{ entryCount: number } | null>;
+  isOfferDue: Resource<boolean>;
   loadCounts: () => Promise<void>;
   loadOffer: () => Promise<void>;
   snoozeOffer: () => Promise<void>;
@@ -38,17 +37,18 @@ export function createBackupStore(dependencies: Dependencies): StoreApi<BackupSt
     return appendPhotoCount(await database.read(countStoredRecords), photoNames.length);
   }
 
-  async function fetchOffer(): Promise<{ entryCount: number } | null> {
-    const entryCount = countEntries(await database.read(countStoredRecords));
-    const isDue = isBackupOfferDue(entryCount, await snoozedAt.read(), clock.getNow());
-    return isDue ? { entryCount } : null;
+  async function fetchIsOfferDue(): Promise<boolean> {
+    const counts = await database.read((connection) =>
+      countStoredRecords(connection, MIN_ENTRY_COUNT),
+    );
+    return isBackupOfferDue(countEntries(counts), await snoozedAt.read(), clock.getNow());
   }
 
   return createStore<BackupState>()((set, get) => ({
     counts: LOADING,
-    offer: LOADING,
+    isOfferDue: LOADING,
     loadCounts: createResourceLoader(fetchCounts, (counts) => set({ counts })),
-    loadOffer: createResourceLoader(fetchOffer, (offer) => set({ offer })),
+    loadOffer: createResourceLoader(fetchIsOfferDue, (isOfferDue) => set({ isOfferDue })),
 
     async snoozeOffer() {
       await snoozedAt.write(clock.getNow().toISOString());

@@ -14,10 +14,9 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useReload } from '@/hooks/useReload';
 import { useIsLargeText } from '@/hooks/useTextStyle';
 import { ignoreRejection } from '@/utils/promises';
-import { formatNumber } from '@/utils/text';
 
 export function BackupOfferCard(): ReactElement | null {
-  const { offer, loadOffer, snoozeOffer } = useAppStore('backup', (state) => state);
+  const { isOfferDue, loadOffer, snoozeOffer } = useAppStore('backup', (state) => state);
   const dismissal = useAsyncAction(snoozeOffer);
   const isLargeText = useIsLargeText();
   useReload(loadOffer);
@@ -27,7 +26,7 @@ export function BackupOfferCard(): ReactElement | null {
     ignoreRejection(snoozeOffer());
   }
 
-  if (offer.status !== 'ready' || offer.data === null) {
+  if (isOfferDue.status !== 'ready' || !isOfferDue.data) {
     return null;
   }
   return (
@@ -39,7 +38,7 @@ export function BackupOfferCard(): ReactElement | null {
             Keep a copy somewhere safe
           </AppText>
           <AppText variant="small" isMuted>
-            Your {formatNumber(offer.data.entryCount)} entries live only on this phone.
+            Your entries live only on this phone.
           </AppText>
         </View>
       </View>

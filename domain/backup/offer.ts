@@ -1,6 +1,6 @@
 import { DAY_MS } from '@/constants/time';
 
-const MIN_ENTRY_COUNT = 10;
+export const MIN_ENTRY_COUNT = 10;
 const OFFER_INTERVAL_MS = 90 * DAY_MS;
 
 /** snoozedAt is the time of the latest export or answer to the offer. */

@@ -29,10 +29,18 @@ function getFromClause(name: CollectionName): string {
   return `FROM ${table} ${whereClause}`;
 }
 
-export async function countStoredRecords(connection: SqlConnection): Promise<RecordCount[]> {
+/** Each count stops at maxCount. SQLite treats -1 as no limit. */
+export async function countStoredRecords(
+  connection: SqlConnection,
+  maxCount: number = -1,
+): Promise<RecordCount[]> {
   const counts: RecordCount[] = [];
   for (const name of COLLECTION_NAMES) {
-    const count = await selectNumber(connection, `SELECT count(*) ${getFromClause(name)}`);
+    const count = await selectNumber(
+      connection,
+      `SELECT count(*) FROM (SELECT 1 ${getFromClause(name)} LIMIT ?)`,
+      [maxCount],
+    );
     counts.push({ name, count });
   }
   return counts;
