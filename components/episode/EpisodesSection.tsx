@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
+import { NoMatchesCard } from '@/components/ui/NoMatchesCard';
 import { PagedListView } from '@/components/ui/PagedListView';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { TextField } from '@/components/ui/TextField';
@@ -77,20 +76,12 @@ export function EpisodesSection(): ReactElement {
         }
         emptyState={
           hasEpisodes ? (
-            <Card>
-              <AppText variant="heading" role="heading" isCentered>
-                Nothing matches that
-              </AppText>
-              <AppText variant="small" isMuted isCentered>
-                Try one word from a note, a fear or a trigger.
-              </AppText>
-              <Button
-                label="Clear search"
-                variant="link"
-                isCompact
-                onPress={() => setSearchQuery('')}
-              />
-            </Card>
+            <NoMatchesCard
+              title="Nothing matches that"
+              message="Try one word from a note, a fear or a trigger."
+              clearLabel="Clear search"
+              onClear={() => setSearchQuery('')}
+            />
           ) : (
             <EmptyState
               icon="log"

@@ -21,7 +21,8 @@ export function PhotoField({ field }: PhotoFieldProps): ReactElement {
       {hasPhoto ? <ReceiptPhoto uri={previewUri} variant="preview" /> : null}
       <ButtonRow>
         <Button
-          label={hasPhoto ? 'Change photo' : 'Add a photo'}
+          label={hasPhoto ? 'Change' : 'Add a photo'}
+          accessibilityLabel={hasPhoto ? 'Change photo' : undefined}
           variant="secondary"
           icon="image-outline"
           isCompact={hasPhoto}
@@ -30,7 +31,8 @@ export function PhotoField({ field }: PhotoFieldProps): ReactElement {
         />
         {hasPhoto ? (
           <Button
-            label="Remove photo"
+            label="Remove"
+            accessibilityLabel="Remove photo"
             variant="secondary"
             icon="close"
             isCompact

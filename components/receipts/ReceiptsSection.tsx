@@ -5,6 +5,7 @@ import { PlusOffer } from '@/components/subscription/PlusOffer';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FloatingButton } from '@/components/ui/FloatingButton';
+import { NoMatchesCard } from '@/components/ui/NoMatchesCard';
 import { PagedListView } from '@/components/ui/PagedListView';
 import { RECEIPT_KIND_CONTENT } from '@/content/receipts';
 import { useAccess } from '@/hooks/useAccess';
@@ -30,10 +31,11 @@ export function ReceiptsSection(): ReactElement {
 
   const emptyState =
     hasReceipts && kindFilter !== null ? (
-      <EmptyState
-        icon="receipts"
+      <NoMatchesCard
         title={`No ${RECEIPT_KIND_CONTENT[kindFilter].pluralLabel.toLowerCase()} saved yet`}
         message="They’ll show up here when you add one."
+        clearLabel="Show all"
+        onClear={() => setKindFilter(null)}
       />
     ) : (
       <EmptyState

@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { Theme } from '@/constants/colors';
-import { FIXED_BAR_MAX_SCALE } from '@/constants/fonts';
 import { BUTTON_HEIGHT, MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import type { IconName } from '@/types/icons';
@@ -10,6 +9,9 @@ import type { IconName } from '@/types/icons';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+/** The scale limit of a full-size label. A fixed footer lowers it. */
+export const ButtonMaxScaleContext = createContext(1.7);
 
 type ButtonVariant = 'primary' | 'secondary' | 'sos' | 'destructive' | 'text' | 'link';
 
@@ -49,6 +51,7 @@ export function Button({
   isLoading = false,
 }: ButtonProps): ReactElement {
   const theme = useTheme();
+  const maxScale = use(ButtonMaxScaleContext);
   const { fill, content } = getButtonColors(theme, variant);
   const isShort = isCompact || fill === 'transparent';
 
@@ -70,7 +73,7 @@ export function Button({
       <AppText
         variant={isCompact ? 'smallStrong' : 'heading'}
         color={content}
-        maxScale={isCompact ? 1.5 : FIXED_BAR_MAX_SCALE}
+        maxScale={isCompact ? 1.5 : maxScale}
         isCentered
         style={styles.label}
       >

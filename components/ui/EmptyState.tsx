@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
-import { useIsShortScreen } from '@/hooks/useIsShortScreen';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { useTheme } from '@/hooks/useTheme';
 import type { FeatureIconName } from '@/types/icons';
 
@@ -18,7 +18,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   const { tints } = useTheme();
-  const size = useIsShortScreen() ? 76 : 132;
+  const size = useIsCompactLayout() ? 76 : 132;
   const cardSize = { width: size * 1.3, height: size * 0.95 };
 
   return (

@@ -3,8 +3,11 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FIXED_BAR_MAX_SCALE } from '@/constants/fonts';
 import { CONTENT_COLUMN, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
+
+import { ButtonMaxScaleContext } from './Button';
 
 /** Holds a screen's actions above the home indicator, or above the keyboard while it is open. */
 export function ScreenFooter({
@@ -19,7 +22,7 @@ export function ScreenFooter({
       style={{ backgroundColor: theme.background, paddingBottom: insets.bottom }}
     >
       <View onLayout={onLayout} style={styles.column}>
-        {children}
+        <ButtonMaxScaleContext value={FIXED_BAR_MAX_SCALE}>{children}</ButtonMaxScaleContext>
       </View>
     </KeyboardStickyView>
   );

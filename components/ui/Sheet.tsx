@@ -77,7 +77,11 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
                 { paddingBottom: insets.bottom + SPACING.page },
               ]}
             >
-              {subtitle ? <AppText isMuted>{subtitle}</AppText> : null}
+              {subtitle ? (
+                <AppText isMuted maxScale={1.6}>
+                  {subtitle}
+                </AppText>
+              ) : null}
               {children}
             </ScrollView>
           </FadeIn>
@@ -107,7 +111,7 @@ const styles = StyleSheet.create({
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: SPACING.tiny,
+    paddingVertical: SPACING.tiny,
     paddingLeft: SPACING.page,
     paddingRight: SPACING.small,
   },
