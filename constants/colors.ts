@@ -98,3 +98,6 @@ export const EXERCISE_THEME: Theme = {
   border: '#FFFFFF1F',
   textMuted: '#BCCAD8',
 };
+
+/** Has a contrast of 3:1 against the light and the dark surface. */
+export const SWITCH_OFF_COLOR = '#74828F';

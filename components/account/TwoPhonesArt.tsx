@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/useTheme';
@@ -35,17 +36,23 @@ function Phone({ transform }: PhoneProps): ReactElement {
 export function TwoPhonesArt(): ReactElement {
   const { blue } = useTheme().tints;
   return (
-    <Svg width="100%" height={150} viewBox="0 0 350 150" aria-hidden>
-      <Rect width={350} height={150} rx={16} fill={blue.background} />
-      <Circle cx={175} cy={88} r={50} fill={blue.fill} opacity={0.6} />
-      <Path d="M0 104q44-10 87.5 0t87.5 0t87.5 0t87.5 0v30H0z" fill="#7FAEE0" />
-      <Sailboat transform="translate(174 99) scale(0.8)" />
-      <Path
-        d="M0 124q44 10 87.5 0t87.5 0t87.5 0t87.5 0v10q0 16-16 16H16q-16 0-16-16z"
-        fill="#3E73B0"
-      />
-      <Phone transform="translate(68 75) rotate(-7)" />
-      <Phone transform="translate(282 75) rotate(7)" />
-    </Svg>
+    <View style={styles.frame}>
+      <Svg width="100%" height="100%" viewBox="0 0 350 150" aria-hidden>
+        <Rect width={350} height={150} rx={16} fill={blue.background} />
+        <Circle cx={175} cy={88} r={50} fill={blue.fill} opacity={0.6} />
+        <Path d="M0 104q44-10 87.5 0t87.5 0t87.5 0t87.5 0v30H0z" fill="#7FAEE0" />
+        <Sailboat transform="translate(174 99) scale(0.8)" />
+        <Path
+          d="M0 124q44 10 87.5 0t87.5 0t87.5 0t87.5 0v10q0 16-16 16H16q-16 0-16-16z"
+          fill="#3E73B0"
+        />
+        <Phone transform="translate(68 75) rotate(-7)" />
+        <Phone transform="translate(282 75) rotate(7)" />
+      </Svg>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { width: '100%', aspectRatio: 350 / 150 },
+});

@@ -21,10 +21,8 @@ function openNewReceipt(): void {
 }
 
 export function ReceiptsSection(): ReactElement {
-  const { receipts, hasReceipts, kindFilter, loadReceipts, loadNextPage } = useAppStore(
-    'receipt',
-    (state) => state,
-  );
+  const { receipts, hasReceipts, kindFilter, setKindFilter, loadReceipts, loadNextPage } =
+    useAppStore('receipt', (state) => state);
   const canCreate = useAccess('createCollectionItem');
   const now = useNow();
   useReload(loadReceipts);

@@ -4,6 +4,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { SWITCH_OFF_COLOR } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { useIsLargeText } from '@/hooks/useTextStyle';
 import { useTheme } from '@/hooks/useTheme';
@@ -84,7 +85,8 @@ export function SettingsSwitch({
         value={isOn}
         onValueChange={onChange}
         hitSlop={SPACING.gap}
-        trackColor={{ false: theme.textMuted, true: theme.primary }}
+        trackColor={{ false: SWITCH_OFF_COLOR, true: theme.primary }}
+        ios_backgroundColor={SWITCH_OFF_COLOR}
         thumbColor={theme.onHeader}
       />
     </View>

@@ -31,7 +31,8 @@ interface ButtonProps {
 function getButtonColors(theme: Theme, variant: ButtonVariant): { fill: string; content: string } {
   return {
     primary: { fill: theme.primary, content: theme.onPrimary },
-    secondary: { fill: theme.surface, content: theme.text },
+    // In the dark themes a border alone does not separate a button from its card.
+    secondary: { fill: theme.isDark ? theme.surfaceMuted : theme.surface, content: theme.text },
     sos: { fill: theme.sos, content: theme.onSos },
     destructive: { fill: theme.tints.pink.background, content: theme.tints.pink.text },
     text: { fill: 'transparent', content: theme.textMuted },

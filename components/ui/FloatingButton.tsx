@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FIXED_BAR_MAX_SCALE } from '@/constants/fonts';
-import { BUTTON_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
+import { BUTTON_HEIGHT, CONTENT_COLUMN, RADIUS, SPACING } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -23,24 +23,30 @@ export function FloatingButton({
 }: FloatingButtonProps): ReactElement {
   const theme = useTheme();
   return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      onPress={onPress}
-      style={[styles.button, { backgroundColor: theme.primary }]}
-    >
-      <Icon name="add" color={theme.onPrimary} />
-      <AppText variant="heading" color={theme.onPrimary} maxScale={FIXED_BAR_MAX_SCALE}>
-        {label}
-      </AppText>
-    </Touchable>
+    <View style={styles.column}>
+      <Touchable
+        aria-label={accessibilityLabel}
+        onPress={onPress}
+        style={[styles.button, { backgroundColor: theme.primary }]}
+      >
+        <Icon name="add" color={theme.onPrimary} />
+        <AppText variant="heading" color={theme.onPrimary} maxScale={FIXED_BAR_MAX_SCALE}>
+          {label}
+        </AppText>
+      </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
+  column: {
+    ...CONTENT_COLUMN,
     position: 'absolute',
-    right: SPACING.page,
     bottom: SPACING.card,
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  button: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

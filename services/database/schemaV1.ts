@@ -21,7 +21,7 @@ CREATE TABLE episodes (
 ) STRICT;
 CREATE INDEX episodes_by_start ON episodes (startedAt, id);
 CREATE INDEX episodes_by_local_time ON episodes (startedAt, utcOffsetMinutes);
-  CREATE INDEX episodes_by_category ON episodes (category);
+CREATE INDEX episodes_by_category ON episodes (category);
 CREATE INDEX episodes_by_trigger ON episodes (triggerId);
 CREATE INDEX episodes_pending ON episodes (followUpDueAt) WHERE followUpState = 'pending';
 
