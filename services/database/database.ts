@@ -8,7 +8,6 @@ const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
-  PRAGMA temp_store = MEMORY;
 `;
 
 interface OperationQueue {
