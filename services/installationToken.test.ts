@@ -29,6 +29,13 @@ describe('scopeTokenToInstallation', () => {
     expect(await keychain.readToken()).toBeNull();
   });
 
+  it('reads as signed out when the token cannot be decrypted', async () => {
+    const { keychain, keyValueStorage } = await createSignedInDevice();
+    jest.spyOn(keychain, 'readToken').mockRejectedValue(new Error('Decryption failure'));
+
+    expect(await scopeTokenToInstallation(keychain, keyValueStorage).readToken()).toBeNull();
+  });
+
   it('keeps the token when the marker cannot be read', async () => {
     const { keychain, keyValueStorage } = await createSignedInDevice();
     jest.spyOn(keyValueStorage, 'getItem').mockRejectedValue(new Error('Read failure'));

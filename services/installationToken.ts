@@ -17,7 +17,8 @@ export function scopeTokenToInstallation(
   return {
     async readToken() {
       if (await marker.read()) {
-        return keychain.readToken();
+        // Android can never decrypt a value whose key is lost, so an error must allow a new sign-in.
+        return keychain.readToken().catch(() => null);
       }
       await keychain.removeToken();
       return null;

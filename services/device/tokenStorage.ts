@@ -11,7 +11,7 @@ const keychain: TokenStorage = {
   readToken: () => SecureStore.getItemAsync(TOKEN_KEY),
   writeToken: (token) =>
     SecureStore.setItemAsync(TOKEN_KEY, token, {
-      keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
     }),
   removeToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
 };
