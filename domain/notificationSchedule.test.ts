@@ -77,6 +77,16 @@ describe('check-in reminders', () => {
     );
   });
 
+  it('stops at the end of a canceled plan', () => {
+    const entitlement = {
+      ...ACTIVE_ENTITLEMENT,
+      status: 'canceled',
+      currentPeriodEnd: '2027-03-13T12:00:00.000Z',
+    };
+
+    expect(listTimes({ ...SUBSCRIBER, entitlement })).toEqual(['2027-03-12T20:00:00.000Z']);
+  });
+
   it('requires a subscription', () => {
     expect(listTimes({ ...SUBSCRIBER, entitlement: null })).toEqual([]);
   });

@@ -5,7 +5,7 @@ import type { CachedEntitlement } from '@/types/billing';
 import type { NotificationRequest, NotificationSources } from '@/types/notifications';
 import { formatLocalDate, setTimeOfDay } from '@/utils/dates';
 
-import { hasAccess } from './access';
+import { hasAccess, hasEnded } from './access';
 import { buildTrialReminder } from './trialReminder';
 
 // iOS drops pending requests beyond 64.
@@ -62,7 +62,11 @@ function buildCheckInRequests(
   now: Date,
 ): NotificationRequest[] {
   const checkInTime = profile?.checkInTime ?? null;
-  if (checkInTime === null || !hasAccess('receiveCheckInReminders', entitlement, now)) {
+  if (
+    checkInTime === null ||
+    entitlement === null ||
+    !hasAccess('receiveCheckInReminders', entitlement, now)
+  ) {
     return [];
   }
   return Array.from({ length: CHECK_IN_DAY_COUNT }, (_, dayOffset) => addDays(now, dayOffset))
@@ -73,7 +77,8 @@ function buildCheckInRequests(
       title: 'How is today going?',
       body: 'One tap is enough.',
       route: '/',
-    }));
+    }))
+    .filter(({ at }) => !hasEnded(entitlement, at));
 }
 
 /** Returns every request that should be pending at now. None contains text that the user wrote. */
