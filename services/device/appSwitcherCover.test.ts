@@ -1,15 +1,13 @@
-import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
-
-import { appSwitcherCover } from './appSwitcherCover';
 
 it('sets FLAG_SECURE again after Android has recreated the activity', async () => {
   let isWindowSecure = false;
   jest.replaceProperty(Platform, 'OS', 'android');
-  Object.assign(requireNativeModule('ExpoScreenCapture'), {
+  jest.spyOn(jest.requireMock('expo-modules-core'), 'requireNativeModule').mockReturnValue({
     preventScreenCapture: async () => (isWindowSecure = true),
     allowScreenCapture: async () => (isWindowSecure = false),
   });
+  const { appSwitcherCover } = jest.requireActual('./appSwitcherCover');
   await appSwitcherCover.setEnabled(true);
   isWindowSecure = false;
 
