@@ -41,6 +41,11 @@ const restrictedSyntax = [
       ":matches(JSXElement, JSXFragment) > JSXExpressionContainer > LogicalExpression[operator='&&']",
     message: 'Use a ternary: on a phone, a 0 or an empty string outside a Text is an error.',
   },
+  {
+    selector:
+      ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$|Heading$/]) > JSXText[value=/\\S/]',
+    message: 'On a phone, text outside a Text is an error. Use AppText.',
+  },
   { selector: "Identifier[name='__DEV__']", message: 'Development code belongs in dev/.' },
   {
     selector: "BinaryExpression[left.property.name='OS'][right.value='web']",

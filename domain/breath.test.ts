@@ -29,3 +29,17 @@ it('never changes the level by 1% or more within one frame', () => {
     }),
   );
 });
+
+it('calls only worklets from getBreathState, which runs on the UI thread', () => {
+  function listPlainFunctions(callee) {
+    if (callee.__workletHash === undefined) {
+      return [callee.name];
+    }
+    const capturedFunctions = Object.values(callee.__closure).filter(
+      (value) => typeof value === 'function',
+    );
+    return capturedFunctions.flatMap(listPlainFunctions);
+  }
+
+  expect(listPlainFunctions(getBreathState)).toEqual([]);
+});
