@@ -29,11 +29,15 @@ export function PatternCharts({ data }: PatternChartsProps): ReactElement {
     episodeCount >= fingerprint.episodeCount ||
     recentCheckIns.length >= MOOD_LINE_UNLOCK.checkInCount;
 
+  // Without Plus this is the only open card, so it comes before the locked ones.
+  const fearAccuracyCard = <FearAccuracyCard outcomeCounts={data.outcomeCounts} />;
+
   return (
     <>
       {episodeCount < fingerprint.episodeCount ? (
         <AppText isMuted>These fill in as life happens. There’s no rush.</AppText>
       ) : null}
+      {canViewPatterns ? null : fearAccuracyCard}
       {hasReadyChart && !canViewPatterns ? <PlusOffer name="patterns" /> : null}
       <UnlockGate
         title={fingerprint.title}
@@ -69,7 +73,7 @@ export function PatternCharts({ data }: PatternChartsProps): ReactElement {
           onPress={() => router.navigate('/log')}
         />
       ) : null}
-      <FearAccuracyCard outcomeCounts={data.outcomeCounts} />
+      {canViewPatterns ? fearAccuracyCard : null}
       <UnlockGate
         title={MOOD_LINE_UNLOCK.title}
         description="How the last 30 days felt"

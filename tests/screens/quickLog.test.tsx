@@ -1,6 +1,13 @@
 import { screen } from 'expo-router/testing-library';
 
-import { pressAnswer, pressControl, relaunchApp, renderApp, typeText } from '../support/app';
+import {
+  backgroundApp,
+  pressAnswer,
+  pressControl,
+  relaunchApp,
+  renderApp,
+  typeText,
+} from '../support/app';
 import { readDatabaseFileText } from '../support/databaseFile';
 import { adjustSlider, doublePressButton, fillQuickLog } from '../support/journal';
 import { FEAR_QUESTION } from '../support/sos';
@@ -215,4 +222,20 @@ describe('fear question', () => {
 
     expect(readDatabaseFileText(environment)).not.toContain('I will be fired');
   });
+});
+
+it('schedules a follow-up for a fear named after Quick Log', async () => {
+  const environment = await renderApp();
+  environment.fakes.notifier.state.setState({ permission: 'granted' });
+  await backgroundApp(environment);
+  await pressControl('Log');
+  await fillQuickLog();
+  await pressControl('Save');
+  await typeText(FEAR_QUESTION, 'I will be fired');
+
+  await pressAnswer('Done');
+
+  expect(environment.fakes.notifier.state.getState().scheduled).toMatchObject([
+    { title: 'What actually happened?' },
+  ]);
 });

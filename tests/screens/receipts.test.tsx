@@ -37,6 +37,17 @@ describe('the list', () => {
     expect(screen.getByText('No compliments saved yet')).toBeVisible();
   });
 
+  it('clears a filter that matches nothing', async () => {
+    const environment = await createTestEnvironment('trial');
+    await insertReceiptWithPhoto(environment);
+    await launchApp(environment, RECEIPTS_ROUTE);
+    await pressControl('Compliments', 'radio');
+
+    await pressControl('Show all');
+
+    expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
+  });
+
   it('shows a new receipt that the previous filter would hide', async () => {
     await renderApp('sample', RECEIPTS_ROUTE);
     await pressControl('Wins', 'radio');

@@ -213,10 +213,10 @@ it('reports a file that cannot be copied', async () => {
 });
 
 describe('restoring from Welcome', () => {
-  async function restoreOnNewInstall() {
+  async function restoreOnNewInstall(file = validFile) {
     const environment = await renderApp('fresh');
     await pressControl('Restore from a file');
-    await chooseFile(environment, validFile);
+    await chooseFile(environment, file);
     await pressControl('Restore');
     return environment;
   }
@@ -233,6 +233,16 @@ describe('restoring from Welcome', () => {
     await pressControl('Continue');
 
     expect(screen).toHavePathname('/');
+  });
+
+  it('offers no backup of the restored entries', async () => {
+    await restoreOnNewInstall(
+      buildBackupBytes({ episodes: Array.from({ length: 10 }, () => buildEpisode()) }),
+    );
+
+    await pressControl('Continue');
+
+    expect(screen.queryByText('Keep a copy somewhere safe')).toBeNull();
   });
 
   it('stores the profile of the file on Continue', async () => {
