@@ -1,5 +1,6 @@
 import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
 
+import { releaseDatabase } from './releaseDatabase';
 import type { ScenarioName } from '../scenarios/applyScenario';
 
 /** Friday 8 January 2027, 09:41 in the browser's time zone. */
@@ -15,6 +16,8 @@ export interface PreviewOptions {
 export interface PreviewApp {
   /** Loads route with scenario. parameters are further query parameters of the preview. */
   open(route: string, scenario: ScenarioName, parameters?: Record<string, string>): Promise<void>;
+  /** Loads route with the stored data, as a new process does. */
+  relaunch(route: string): Promise<void>;
   /** Finds the topmost visible control. A string name must match exactly. */
   getControl(name: string | RegExp, role?: Role): Locator;
   press(name: string | RegExp, role?: Role): Promise<void>;
@@ -41,18 +44,18 @@ export const test = baseTest.extend<PreviewOptions & { app: PreviewApp }>({
       return page.getByRole(role, { name, exact: true }).last();
     }
 
+    async function loadRoute(route: string, parameters: Record<string, string>): Promise<void> {
+      const query = new URLSearchParams({ fontScale: String(fontScale), ...parameters });
+      await releaseDatabase(page);
+      await page.goto(`${route}${route.includes('?') ? '&' : '?'}${query}`);
+      await page.getByRole('heading').first().waitFor({ timeout: 60_000 });
+    }
+
     await provideFixture({
       getControl,
-      async open(route, scenario, parameters) {
-        const query = new URLSearchParams({
-          scenario,
-          now: DEFAULT_NOW,
-          fontScale: String(fontScale),
-          ...parameters,
-        });
-        await page.goto(`${route}${route.includes('?') ? '&' : '?'}${query}`);
-        await page.getByRole('heading').first().waitFor({ timeout: 60_000 });
-      },
+      open: (route, scenario, parameters) =>
+        loadRoute(route, { scenario, now: DEFAULT_NOW, ...parameters }),
+      relaunch: (route) => loadRoute(route, {}),
       press: (name, role) => getControl(name, role).click(),
       async answer(name, role) {
         await getControl(name, role).waitFor();

@@ -1,7 +1,6 @@
 import { DAY_MS } from '@/constants/time';
+import { resetTables } from '@/services/database/backupRepository';
 import { createDatabase } from '@/services/database/database';
-import { insertStarterPlans } from '@/services/database/planRepository';
-import { TABLE_NAMES } from '@/services/database/rows';
 import { removeAllStoredValues } from '@/services/storedValue';
 import { createProfileStore, EMPTY_ANSWERS } from '@/stores/profileStore';
 import type { SqlConnection } from '@/types/database';
@@ -62,8 +61,7 @@ export async function applyScenario(
 
   const database = createDatabase(services.openDatabase);
   await database.write(async (connection) => {
-    await connection.execAsync(TABLE_NAMES.map((table) => `DELETE FROM ${table};`).join(''));
-    await insertStarterPlans(connection);
+    await resetTables(connection);
     await insertEntries?.(connection, now);
   });
   database.disconnect();

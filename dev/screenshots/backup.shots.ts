@@ -113,5 +113,5 @@ test('delete all, then restore from Welcome', async ({ app, page, captureScreen 
   await app.getControl('Continue').waitFor();
   await captureScreen('restore-report');
   await app.press('Continue');
-  await app.getControl('Back up').waitFor();
+  await app.getControl(/^From your Receipts/).waitFor();
 });

@@ -11,7 +11,7 @@ function setDatabaseMode(page: Page, mode: (typeof STORAGE_MODES)[number]): Prom
   return page.evaluate((database) => window.leewardFakes.faults.setState({ database }), mode);
 }
 
-test('Quick Log', async ({ app, page, fontScale, captureScreen }) => {
+test('Quick Log', async ({ app, page, captureScreen }) => {
   await app.open('/journal?section=evidence', 'onboarded');
   await captureScreen('evidence-empty-free');
   await app.press('Episodes', 'radio');
@@ -43,7 +43,7 @@ test('Quick Log', async ({ app, page, fontScale, captureScreen }) => {
   await app.typeText(FEAR_QUESTION, LONG_TEXT);
   await app.press('Close');
   await captureScreen('log-fear-discard');
-  await page.goto(`/?fontScale=${fontScale}`);
+  await app.relaunch('/');
   await app.getControl(/^Pick up where you left off/).scrollIntoViewIfNeeded();
   await captureScreen('log-unsaved-fear-card');
   await app.press(/^Pick up where you left off/);
@@ -85,7 +85,7 @@ test('episodes', async ({ app, page, captureScreen }) => {
   await captureScreen('evidence-loading');
 });
 
-test('a delete that locks a Patterns card', async ({ app, page, fontScale, captureScreen }) => {
+test('a delete that locks a Patterns card', async ({ app, page, captureScreen }) => {
   await app.open('/journal?section=evidence', 'trial');
   await captureScreen('evidence-empty');
   await app.press('Episodes', 'radio');
@@ -103,7 +103,7 @@ test('a delete that locks a Patterns card', async ({ app, page, fontScale, captu
   await app.press('Delete');
   await page.getByText('2 episodes').waitFor();
   await captureScreen('episode-deleted');
-  await page.goto(`${episodeUrl}?fontScale=${fontScale}`);
+  await app.relaunch(episodeUrl);
   await app.getControl('Go back').waitFor();
   await captureScreen('episode-missing');
 });
@@ -145,7 +145,7 @@ test('follow-ups and Evidence', async ({ app, captureScreen }) => {
   await captureScreen('follow-up-didnt');
 });
 
-test('Evidence without Plus', async ({ app, page, fontScale, captureScreen }) => {
+test('Evidence without Plus', async ({ app, page, captureScreen }) => {
   await app.open('/journal?section=evidence', 'expired');
   await app.getControl(/I feared “No one will come/).waitFor();
   await captureScreen('evidence-expired');
@@ -157,7 +157,7 @@ test('Evidence without Plus', async ({ app, page, fontScale, captureScreen }) =>
     state.setState(state.getInitialState());
     localStorage.removeItem('leeward.entitlement');
   });
-  await page.goto(`${page.url()}?fontScale=${fontScale}`);
+  await app.relaunch(page.url());
   await app.getControl('See Leeward Plus').waitFor();
   await captureScreen('evidence-read-only');
 });

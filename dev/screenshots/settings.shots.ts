@@ -1,6 +1,6 @@
 import { test } from './screenshotTest';
 
-test('settings', async ({ app, page, fontScale, captureScreen }) => {
+test('settings', async ({ app, captureScreen }) => {
   await app.open('/', 'sample');
   await app.getControl('Settings').waitFor();
   await captureScreen('home');
@@ -26,7 +26,7 @@ test('settings', async ({ app, page, fontScale, captureScreen }) => {
   await app.press('Discard changes');
   await app.press('Back');
   await app.press('App lock', 'switch');
-  await page.goto(`/?fontScale=${fontScale}`);
+  await app.relaunch('/');
   await app.getControl('Unlock').waitFor();
   await captureScreen('locked');
 });

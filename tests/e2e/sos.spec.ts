@@ -13,7 +13,7 @@ test('an SOS episode is in the journal after a reload', async ({ app, page }) =>
   await app.answer('3 out of 10', 'radio');
   await page.getByText('Saved · from 8 to 3').waitFor();
 
-  await page.goto('/journal');
+  await app.relaunch('/journal');
 
   await expect(app.getControl(/Criticism/)).toContainText(/8.*3/);
 });
