@@ -23,7 +23,9 @@ type ControlledServices = Pick<
 type PlatformServices = Omit<Services, keyof ControlledServices>;
 
 function createBrowserServices(fakes: Fakes): PlatformServices {
-  appLifecycle.subscribeToStatus(fakes.appLifecycle.setStatus);
+  const unsubscribe = appLifecycle.subscribeToStatus(fakes.appLifecycle.setStatus);
+  // An unloading page reports "background" and ends at once, which would interrupt the vacuum.
+  window.addEventListener('beforeunload', unsubscribe);
   return {
     ...fakes.device.adapters,
     generateId: randomUUID,

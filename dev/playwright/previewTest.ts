@@ -27,6 +27,35 @@ export interface PreviewApp {
   advanceClock(durationMs: number): Promise<void>;
 }
 
+export function createPreviewApp(page: Page, fontScale: number = 1): PreviewApp {
+  function getControl(name: string | RegExp, role: Role = 'button'): Locator {
+    return page.getByRole(role, { name, exact: true }).last();
+  }
+
+  async function loadRoute(route: string, parameters: Record<string, string>): Promise<void> {
+    const query = new URLSearchParams({ fontScale: String(fontScale), ...parameters });
+    await releaseDatabase(page);
+    await page.goto(`${route}${route.includes('?') ? '&' : '?'}${query}`);
+    await page.getByRole('heading').first().waitFor({ timeout: 60_000 });
+  }
+
+  return {
+    getControl,
+    open: (route, scenario, parameters) =>
+      loadRoute(route, { scenario, now: DEFAULT_NOW, ...parameters }),
+    relaunch: (route) => loadRoute(route, {}),
+    press: (name, role) => getControl(name, role).click(),
+    async answer(name, role) {
+      await getControl(name, role).waitFor();
+      await page.waitForTimeout(ANSWER_GUARD_TIMEOUT_MS);
+      await getControl(name, role).click();
+    },
+    typeText: (label, text) => getControl(label, 'textbox').fill(text),
+    advanceClock: (durationMs) =>
+      page.evaluate((value) => window.leewardFakes.clock.advanceBy(value), durationMs),
+  };
+}
+
 /** A test with an app fixture. It fails when the page logs an error. */
 export const test = baseTest.extend<PreviewOptions & { app: PreviewApp }>({
   fontScale: [1, { option: true }],
@@ -40,32 +69,7 @@ export const test = baseTest.extend<PreviewOptions & { app: PreviewApp }>({
       }
     });
 
-    function getControl(name: string | RegExp, role: Role = 'button'): Locator {
-      return page.getByRole(role, { name, exact: true }).last();
-    }
-
-    async function loadRoute(route: string, parameters: Record<string, string>): Promise<void> {
-      const query = new URLSearchParams({ fontScale: String(fontScale), ...parameters });
-      await releaseDatabase(page);
-      await page.goto(`${route}${route.includes('?') ? '&' : '?'}${query}`);
-      await page.getByRole('heading').first().waitFor({ timeout: 60_000 });
-    }
-
-    await provideFixture({
-      getControl,
-      open: (route, scenario, parameters) =>
-        loadRoute(route, { scenario, now: DEFAULT_NOW, ...parameters }),
-      relaunch: (route) => loadRoute(route, {}),
-      press: (name, role) => getControl(name, role).click(),
-      async answer(name, role) {
-        await getControl(name, role).waitFor();
-        await page.waitForTimeout(ANSWER_GUARD_TIMEOUT_MS);
-        await getControl(name, role).click();
-      },
-      typeText: (label, text) => getControl(label, 'textbox').fill(text),
-      advanceClock: (durationMs) =>
-        page.evaluate((value) => window.leewardFakes.clock.advanceBy(value), durationMs),
-    });
+    await provideFixture(createPreviewApp(page, fontScale));
 
     expect(errors).toEqual([]);
   },
