@@ -8,11 +8,11 @@ import {
   updateDraftTimer,
   upsertDraft,
 } from '@/services/database/draftRepository';
+import { rewriteTable } from '@/services/database/rows';
 import { deleteUnsavedForm } from '@/services/database/unsavedFormRepository';
 import type { SqlOperation } from '@/types/database';
 import type { Draft } from '@/types/draft';
 import type { PagedList, Resource } from '@/types/resource';
-import { ignoreRejection } from '@/utils/promises';
 import { trimToNull } from '@/utils/text';
 
 import type { FeatureDependencies } from './featureDependencies';
@@ -38,10 +38,14 @@ export function createDrawerStore({
   clock,
   database,
 }: Dependencies): StoreApi<DrawerState> {
-  /** Resolves at the commit. A failed vacuum repeats when the app enters the background. */
+  /** Removes the deleted text from the disk at once, without the cost of a vacuum. */
   async function eraseText(operation: SqlOperation<void>): Promise<void> {
-    await database.write(operation);
-    ignoreRejection(database.vacuum());
+    await database.write(async (connection) => {
+      await operation(connection);
+      await rewriteTable(connection, 'drafts');
+      await rewriteTable(connection, 'unsaved_forms');
+    });
+    await database.read((connection) => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)'));
   }
 
   return createStore<DrawerState>()((set, get) => {

@@ -94,3 +94,16 @@ export async function insertMissingRows(
   }
   return insertedCount;
 }
+
+/**
+ * Moves the rows of table to new pages, so that secure_delete overwrites the old pages and any stale
+ * row copies in them. No foreign key may reference table.
+ */
+export function rewriteTable(connection: SqlConnection, table: TableName): Promise<void> {
+  return connection.execAsync(`
+    CREATE TEMP TABLE retained_rows AS SELECT * FROM ${table};
+    DELETE FROM ${table};
+    INSERT INTO ${table} SELECT * FROM retained_rows;
+    DROP TABLE retained_rows;
+  `);
+}
