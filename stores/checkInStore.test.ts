@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { HOUR_MS } from '@/constants/time';
 import { buildCheckIn, buildCheckIns } from '@/tests/support/checkIns';
+import { readDatabaseFileText } from '@/tests/support/databaseFile';
 import { createEnvironmentWithRows } from '@/tests/support/patterns';
 import { setTimeZone } from '@/tests/support/timeZone';
 import type { CheckIn } from '@/types/checkIn';
@@ -92,7 +93,7 @@ it('leaves no byte of a deleted note in the database', async () => {
 
   await deleteCheckIn(checkIn.id);
 
-  expect(Buffer.from(sqlite.exportBytes()).includes('marker-7f3a')).toBe(false);
+  expect(readDatabaseFileText({ sqlite })).not.toContain('marker-7f3a');
 });
 
 it('never lowers the total as time passes', async () => {

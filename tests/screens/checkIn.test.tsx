@@ -1,15 +1,15 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { DAY_MS } from '@/constants/time';
 import type { CheckIn } from '@/types/checkIn';
 
 import {
   advanceClock,
+  doublePressControl,
   launchApp,
   pressControl,
   relaunchApp,
   renderApp,
-  runAndFlush,
   typeText,
 } from '../support/app';
 import { buildCheckIn, buildCheckIns } from '../support/checkIns';
@@ -44,12 +44,8 @@ describe('Home card', () => {
 
   it('makes one record on a double tap', async () => {
     const { listRows } = await renderApp();
-    const option = screen.getByRole('radio', { name: 'Good' });
 
-    await runAndFlush(() => {
-      fireEvent.press(option);
-      fireEvent.press(option);
-    });
+    await doublePressControl('Good', 'radio');
 
     expect(listRows('check_ins')).toHaveLength(1);
   });

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { HOUR_MS, MINUTE_MS } from '@/constants/time';
 
-import { pressControl, relaunchApp, renderApp, runAndFlush, typeText } from '../support/app';
+import { doublePressControl, pressControl, relaunchApp, renderApp, typeText } from '../support/app';
 import { readDatabaseFileText } from '../support/databaseFile';
 import { DRAFT_BODY, parkDraft } from '../support/drawer';
 
@@ -61,12 +61,8 @@ describe('parking', () => {
   it('creates one draft on a double tap', async () => {
     const { listRows } = await composeDraft();
     await pressControl('Park it');
-    const option = screen.getByRole('button', { name: '1 hour' });
 
-    await runAndFlush(() => {
-      fireEvent.press(option);
-      fireEvent.press(option);
-    });
+    await doublePressControl('1 hour');
 
     expect(listRows('drafts')).toHaveLength(1);
   });

@@ -3,8 +3,15 @@ import { screen } from 'expo-router/testing-library';
 import { DAY_MS } from '@/constants/time';
 import { buildEvidence } from '@/dev/scenarios/builders';
 
-import { advanceClock, launchApp, pressControl, renderApp, typeText } from '../support/app';
-import { doublePressButton, FOLLOW_UP_CARD } from '../support/journal';
+import {
+  advanceClock,
+  doublePressControl,
+  launchApp,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../support/app';
+import { FOLLOW_UP_CARD } from '../support/journal';
 import { createTestEnvironment } from '../support/testEnvironment';
 
 const EVIDENCE_URL = '/journal?section=evidence';
@@ -98,7 +105,7 @@ describe('new prediction', () => {
   it('makes one entry from a double tap on Save', async () => {
     const { listRows } = await renderTypedPrediction();
 
-    await doublePressButton('Save prediction');
+    await doublePressControl('Save prediction');
 
     expect(listRows('evidence')).toHaveLength(1);
   });

@@ -6,6 +6,7 @@ import { upsertPlan } from '@/services/database/planRepository';
 
 import {
   advanceClock,
+  doublePressControl,
   launchApp,
   pressControl,
   relaunchApp,
@@ -13,7 +14,7 @@ import {
   runAndFlush,
   typeText,
 } from '../support/app';
-import { doublePressButton, FOLLOW_UP_CARD, insertFear, logEpisode } from '../support/journal';
+import { FOLLOW_UP_CARD, insertFear, logEpisode } from '../support/journal';
 import { createTestEnvironment } from '../support/testEnvironment';
 
 async function renderDueFollowUp() {
@@ -166,7 +167,7 @@ describe('answering', () => {
     await pressControl(FOLLOW_UP_CARD);
     await pressControl('Partly', 'radio');
 
-    await doublePressButton('Add to my evidence');
+    await doublePressControl('Add to my evidence');
 
     expect(listRows('evidence')).toHaveLength(1);
   });

@@ -2,6 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import {
   backgroundApp,
+  doublePressControl,
   pressAnswer,
   pressControl,
   relaunchApp,
@@ -9,7 +10,7 @@ import {
   typeText,
 } from '../support/app';
 import { readDatabaseFileText } from '../support/databaseFile';
-import { adjustSlider, doublePressButton, fillQuickLog } from '../support/journal';
+import { adjustSlider, fillQuickLog } from '../support/journal';
 import { FEAR_QUESTION } from '../support/sos';
 
 const NOTE_LABEL = 'Note (optional)';
@@ -91,7 +92,7 @@ describe('form', () => {
   it('makes one episode from a double tap on Save', async () => {
     const { listRows } = await renderFilledLog();
 
-    await doublePressButton('Save');
+    await doublePressControl('Save');
 
     expect(listRows('episodes')).toHaveLength(1);
   });

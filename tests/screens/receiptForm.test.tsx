@@ -1,11 +1,11 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import {
+  doublePressControl,
   launchApp,
   pressControl,
   relaunchApp,
   renderApp,
-  runAndFlush,
   typeText,
 } from '../support/app';
 import { failPhotoWrites, insertReceiptWithPhoto, listPhotoContents } from '../support/receipts';
@@ -36,12 +36,8 @@ describe('text', () => {
 
   it('makes one record from a double tap on Save', async () => {
     const { listRows } = await startReceipt();
-    const saveButton = screen.getByRole('button', { name: 'Save Receipt' });
 
-    await runAndFlush(() => {
-      fireEvent.press(saveButton);
-      fireEvent.press(saveButton);
-    });
+    await doublePressControl('Save Receipt');
 
     expect(listRows('receipts')).toHaveLength(1);
   });

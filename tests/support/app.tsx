@@ -46,6 +46,15 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   await runAndFlush(() => fireEvent.press(control));
 }
 
+/** Presses twice before the next render. */
+export async function doublePressControl(name: string, role = 'button') {
+  const control = screen.getByRole(role, { name });
+  await runAndFlush(() => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+}
+
 /** Like pressControl, after the period in which a new question ignores answers. */
 export async function pressAnswer(name: string | RegExp, role = 'button') {
   await advanceTimers(ANSWER_GUARD_MS);

@@ -44,11 +44,3 @@ export async function insertFear(
   );
   return episode;
 }
-
-export async function doublePressButton(name: string) {
-  const button = screen.getByRole('button', { name });
-  await runAndFlush(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-}
