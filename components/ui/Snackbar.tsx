@@ -35,7 +35,7 @@ export function Snackbar(): ReactElement | null {
     return null;
   }
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View testID="snackbar" style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
       <FadeIn style={[styles.snackbar, { backgroundColor: theme.inverse }]}>
         <AppText variant="smallStrong" color={theme.onInverse} maxScale={1.5}>
           {message.text}
