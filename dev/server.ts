@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { DAY_MS } from '@/constants/time';
 import { buildServer } from '@/server/buildServer';
 import { createDatabase } from '@/server/database/database';
 import { createMailer } from '@/server/mailer';
@@ -44,5 +45,6 @@ async function startDevServer(): Promise<void> {
 
 startDevServer().catch((error: Error) => {
   console.log(`The app runs without sign-in, because the API did not start: ${error.message}`);
-  process.exit(0);
+  // concurrently stops Expo as soon as this process exits, so it stays idle instead.
+  setInterval(() => undefined, DAY_MS);
 });
