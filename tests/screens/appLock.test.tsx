@@ -5,6 +5,7 @@ import { MINUTE_MS } from '@/constants/time';
 import {
   advanceClock,
   backgroundApp,
+  isSwitchOn,
   pressAnswer,
   pressControl,
   relaunchApp,
@@ -72,7 +73,7 @@ it('cannot be enabled on a phone with no passcode', async () => {
 
   await setSwitch('App lock', true);
 
-  expect(screen.getByLabelText('App lock')).not.toBeChecked();
+  expect(isSwitchOn('App lock')).toBe(false);
 });
 
 it('hides an open sheet', async () => {

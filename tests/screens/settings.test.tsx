@@ -3,6 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import {
   advanceTimers,
   backgroundApp,
+  isSwitchOn,
   pressControl,
   relaunchApp,
   renderApp,
@@ -57,7 +58,7 @@ it('reverts a switch when the write fails', async () => {
 
   await setSwitch('Gentle vibrations', false);
 
-  expect(screen.getByLabelText('Gentle vibrations')).toBeChecked();
+  expect(isSwitchOn('Gentle vibrations')).toBe(true);
 });
 
 it('opens the system settings from Enable when notifications are denied', async () => {

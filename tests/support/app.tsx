@@ -65,6 +65,12 @@ export async function typeText(label: string | RegExp, text: string) {
   await runAndFlush(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
+/** toBeChecked does not support Android's switch, which keeps its state in another prop. */
+export function isSwitchOn(name: string) {
+  const { props } = screen.getByLabelText(name);
+  return props.on ?? props.value;
+}
+
 export async function setSwitch(name: string, isOn: boolean) {
   await runAndFlush(() => fireEvent(screen.getByLabelText(name), 'valueChange', isOn));
 }
