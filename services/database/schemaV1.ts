@@ -45,6 +45,7 @@ CREATE TABLE evidence (
 ) STRICT;
 CREATE INDEX evidence_by_creation ON evidence (createdAt, id);
 CREATE INDEX evidence_by_outcome ON evidence (outcome, answeredAt);
+CREATE INDEX evidence_by_answer_time ON evidence (answeredAt);
 CREATE INDEX evidence_unanswered ON evidence (checkAt) WHERE outcome IS NULL;
 
 CREATE TABLE drafts (
