@@ -7,6 +7,7 @@ import {
 } from '@/types/backup';
 import type { SqlConnection } from '@/types/database';
 import type { Receipt } from '@/types/receipt';
+import { getItemAt } from '@/utils/arrays';
 
 import { insertStarterPlans, parsePlanRow, upsertPlan, type PlanRow } from './planRepository';
 import { insertMissingRows, selectNumber, TABLE_NAMES, type TableName } from './rows';
@@ -46,21 +47,33 @@ export async function countStoredRecords(
   return counts;
 }
 
+/** SQLite returns the rows as one JSON array, which is faster than fetching each value. */
+async function listRows<Row>(connection: SqlConnection, name: CollectionName): Promise<Row[]> {
+  const columns = await connection.getAllAsync<{ name: string }>(
+    'SELECT name FROM pragma_table_info(?)',
+    [SOURCES[name].table],
+  );
+  const keyValuePairs = columns.map((column) => `'${column.name}', ${column.name}`);
+  const results = await connection.getAllAsync<{ json: string }>(
+    `SELECT json_group_array(json_object(${keyValuePairs.join(', ')})) AS json
+     FROM (SELECT * ${getFromClause(name)} ORDER BY rowid)`,
+    [],
+  );
+  return JSON.parse(getItemAt(results, 0).json) as Row[];
+}
+
 export async function listCollections(connection: SqlConnection): Promise<Collections> {
-  function listRows<Row>(name: CollectionName): Promise<Row[]> {
-    return connection.getAllAsync<Row>(`SELECT * ${getFromClause(name)} ORDER BY rowid`, []);
-  }
   return {
-    episodes: await listRows('episodes'),
-    evidence: await listRows('evidence'),
-    receipts: await listRows('receipts'),
-    checkIns: await listRows('checkIns'),
-    drafts: await listRows('drafts'),
-    permissionSlips: await listRows('permissionSlips'),
-    plans: (await listRows<PlanRow>('plans')).map(parsePlanRow),
-    safetyPlanItems: await listRows('safetyPlanItems'),
-    customTriggers: await listRows('customTriggers'),
-    articleReads: await listRows('articleReads'),
+    episodes: await listRows(connection, 'episodes'),
+    evidence: await listRows(connection, 'evidence'),
+    receipts: await listRows(connection, 'receipts'),
+    checkIns: await listRows(connection, 'checkIns'),
+    drafts: await listRows(connection, 'drafts'),
+    permissionSlips: await listRows(connection, 'permissionSlips'),
+    plans: (await listRows<PlanRow>(connection, 'plans')).map(parsePlanRow),
+    safetyPlanItems: await listRows(connection, 'safetyPlanItems'),
+    customTriggers: await listRows(connection, 'customTriggers'),
+    articleReads: await listRows(connection, 'articleReads'),
   };
 }
 
