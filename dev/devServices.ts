@@ -14,6 +14,7 @@ import { FakeWebPageView } from './fakes/FakeWebPageView';
 import { injectDatabaseFaults, injectKeyValueFaults } from './fakes/faults';
 import { createPreviewFileTransfer } from './preview/fileTransfer';
 import { createPreviewPhotoPicker } from './preview/photoPicker';
+import { shareConnection } from './preview/sharedConnection';
 
 /** The services that the dev panel controls on every platform. */
 type ControlledServices = Pick<
@@ -55,15 +56,18 @@ async function createPhoneServices(): Promise<PlatformServices> {
 }
 
 export async function createDevServices(fakes: Fakes): Promise<Services> {
+  const isBrowser = Platform.OS === 'web';
   const controlledServices: ControlledServices = {
     api: createDevApiClient(fakes.faults),
     billing: fakes.billing,
     clock: fakes.clock,
     keyValueStorage: injectKeyValueFaults(AsyncStorage, fakes.faults),
     notifier: fakes.notifier,
-    openDatabase: injectDatabaseFaults(openDatabase, fakes.faults),
+    openDatabase: injectDatabaseFaults(
+      isBrowser ? shareConnection(openDatabase) : openDatabase,
+      fakes.faults,
+    ),
   };
-  const platformServices =
-    Platform.OS === 'web' ? createBrowserServices(fakes) : await createPhoneServices();
+  const platformServices = isBrowser ? createBrowserServices(fakes) : await createPhoneServices();
   return { ...platformServices, ...controlledServices };
 }
